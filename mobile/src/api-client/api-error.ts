@@ -1,0 +1,44 @@
+import type { ErrorBody, ErrorCode } from '@zoji/core/contract';
+import { AxiosError } from 'axios';
+
+export type ApiErrorCode = ErrorCode | 'network' | 'timeout';
+
+interface ApiErrorDetails {
+  status?: number;
+  body?: ErrorBody;
+}
+
+/** A failed API request. Screens choose their text by `code`; `message` is for developers. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly code: ApiErrorCode;
+  /** HTTP status, absent when no response arrived. */
+  readonly status?: number;
+  readonly body?: ErrorBody;
+  readonly fields?: ErrorBody['fields'];
+  readonly retryAfterSeconds?: number;
+
+  constructor(code: ApiErrorCode, { status, body }: ApiErrorDetails = {}) {
+    super(body?.message ?? `API request failed with code "${code}"`);
+    this.code = code;
+    this.status = status;
+    this.body = body;
+    this.fields = body?.fields;
+    this.retryAfterSeconds = body?.retryAfterSeconds;
+  }
+}
+
+function isErrorBody(data: unknown): data is ErrorBody {
+  return typeof data === 'object' && data !== null && 'code' in data && 'message' in data;
+}
+
+export function toApiError({ code, response }: AxiosError): ApiError {
+  if (!response?.status) return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'network');
+
+  const { status, data } = response;
+  // A reverse proxy answers with its own error page, not with the contract's error body.
+  if (!isErrorBody(data)) {
+    return new ApiError(status === 413 ? 'too_large' : 'unavailable', { status });
+  }
+  return new ApiError(data.code, { status, body: data });
+}
