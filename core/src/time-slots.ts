@@ -1,0 +1,50 @@
+import { addHubDays, MINUTE_MS, toInstant } from './hub-time';
+import { HUB_HOURS } from './opening-hours';
+import type { Period } from './period';
+import { findPickupError, findReturnError } from './ride-dates';
+import { isRideAvailable } from './vehicle-availability';
+
+export const SLOT_INTERVAL_MS = 30 * MINUTE_MS;
+
+export interface SlotConstraints {
+  unavailable: readonly Period[];
+  now: number;
+  leadMs?: number;
+}
+
+/** Lists the instants on `date` that the time pickers can show. */
+export function listHubSlots(date: string): number[] {
+  const closing = toInstant(date, HUB_HOURS.closesAt);
+  const slots: number[] = [];
+  for (let slot = toInstant(date, HUB_HOURS.opensAt); slot <= closing; slot += SLOT_INTERVAL_MS) {
+    slots.push(slot);
+  }
+  return slots;
+}
+
+/** Lists the valid pickups on `date` for which at least one return is available. */
+export function listPickupSlots(
+  date: string,
+  { unavailable, now, leadMs }: SlotConstraints,
+): number[] {
+  const slots = listHubSlots(date);
+  const nextOpening = toInstant(addHubDays(date, 1), HUB_HOURS.opensAt);
+  return slots.filter((slot, index) => {
+    const shortestRide = { start: slot, end: slots[index + 1] ?? nextOpening };
+    return (
+      findPickupError(slot, now, leadMs) === null && isRideAvailable(shortestRide, unavailable)
+    );
+  });
+}
+
+/** Lists the valid returns on `date` for a ride that starts at `pickupAt`. */
+export function listReturnSlots(
+  date: string,
+  pickupAt: number,
+  unavailable: readonly Period[],
+): number[] {
+  return listHubSlots(date).filter((slot) => {
+    const ride = { start: pickupAt, end: slot };
+    return findReturnError(ride) === null && isRideAvailable(ride, unavailable);
+  });
+}
