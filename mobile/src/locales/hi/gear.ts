@@ -1,0 +1,3 @@
+import type { gear as english } from '../en/gear';
+
+export const gear: typeof english = {};
