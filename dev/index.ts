@@ -1,0 +1,3 @@
+import { startApp } from '@/runtime/start-app';
+
+startApp({});

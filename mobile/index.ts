@@ -1,0 +1,4 @@
+import { startApp } from '@/runtime/start-app';
+
+// Without a payment gateway, Quote offers to call the hub and places no hold.
+startApp({});

@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/common/screen';
+import { TabHeader } from '@/components/common/tab-header';
+import { useTranslation } from '@/context/language-context';
+
+export default function SupportRoute(): ReactNode {
+  const { t } = useTranslation();
+  return <Screen header={<TabHeader title={t('common.tabs.support')} />} />;
+}

@@ -1,0 +1,38 @@
+import { DefaultTheme, ThemeProvider, type Theme } from '@react-navigation/native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, type ReactNode } from 'react';
+
+import { useTheme } from '@/context/theme-context';
+
+import { AppStack } from './app-stack';
+
+export function RootNavigator(): ReactNode {
+  const { colors, scheme } = useTheme();
+  const navigationTheme = useMemo<Theme>(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: {
+        primary: colors.accentText,
+        background: colors.ground,
+        card: colors.card,
+        text: colors.text,
+        border: colors.line,
+        notification: colors.accent,
+      },
+    }),
+    [colors, scheme],
+  );
+
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
+
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <AppStack />
+    </ThemeProvider>
+  );
+}
