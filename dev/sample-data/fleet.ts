@@ -109,7 +109,7 @@ export const SAMPLE_FLEET: SampleVehicle[] = [
     weightKg: 110,
     artwork: {
       body: 'commuterScooter',
-      paint: { base: '#27508F', accent: '#D9E1E8' },
+      paint: { base: '#F7F4EC', accent: '#8B96A1' },
       cover: { scene: 'tulipGarden', lighting: 'noon' },
       alternate: { scene: 'dalLake', lighting: 'golden' },
     },
@@ -204,7 +204,7 @@ export const SAMPLE_FLEET: SampleVehicle[] = [
     weightKg: 195,
     artwork: {
       body: 'benchClassic',
-      paint: { base: '#1F4A3A', accent: '#E2B755' },
+      paint: { base: '#1C2B2A', accent: '#E2B755' },
       cover: { scene: 'poplarAvenue', lighting: 'morning' },
       alternate: { scene: 'gulmarg', lighting: 'golden' },
     },

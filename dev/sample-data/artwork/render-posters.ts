@@ -16,11 +16,11 @@ export interface Artwork {
 }
 
 const GROUND_Y = 885;
-const COVER_VEHICLE_HEIGHT = 765;
+const COVER_VEHICLE_HEIGHT = 740;
 const ALTERNATE_VEHICLE_HEIGHT = 570;
 const FULL_VIEW_BOX = `0 0 ${POSTER_WIDTH} ${POSTER_HEIGHT}`;
 /** Frames the handlebar, tank and engine of the cover poster. */
-const CLOSE_UP_VIEW_BOX = '440 190 960 600';
+const CLOSE_UP_VIEW_BOX = '430 200 960 600';
 
 /** Centres `vehicle` on the road, `pixelHeight` tall, above its shadow. */
 function positionVehicle(
@@ -39,7 +39,10 @@ function positionVehicle(
 function renderJpeg(markup: Markup, viewBox: string): Promise<Buffer> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${POSTER_WIDTH}"
     height="${POSTER_HEIGHT}" viewBox="${viewBox}">${serializeMarkup(markup)}</svg>`;
-  return sharp(Buffer.from(svg)).jpeg({ quality: 94, chromaSubsampling: '4:4:4' }).toBuffer();
+  // The photo pipeline re-encodes each poster, so encoding speed matters more than file size.
+  return sharp(Buffer.from(svg))
+    .jpeg({ quality: 94, chromaSubsampling: '4:4:4', optimiseCoding: false })
+    .toBuffer();
 }
 
 /** Renders three 1600x1000 JPEGs: the cover, a wider view in another scene, and a close-up. */

@@ -20,7 +20,6 @@ import {
   drawReflection,
   drawTube,
   GRAPHITE,
-  RED,
   STEEL,
 } from './materials';
 
@@ -54,7 +53,7 @@ function drawFinnedCylinder(coverColor: string): Markup {
     drawBolts(7, [-62, 222], [64, 222]),
     fillCircle([-6, 150], 24, CAVITY),
     strokePath('M-6 150L-22 178', CHROME, 13),
-    strokePath('M-22 178Q-60 215 -130 250', RED, 9),
+    strokePath('M-22 178Q-60 215 -130 250', CAVITY, 11),
   );
 }
 

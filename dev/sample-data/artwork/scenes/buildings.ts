@@ -75,6 +75,11 @@ export function drawHillFort({ applyLight }: SceneContext, origin: Point): Marku
       [0, applyLight('#5F8468', 0.3)],
       [1, applyLight('#5F8468', 0.75)],
     ),
+    fillGradient(
+      'M-520 300Q-260 150 -150 -4H-30L-90 60L-40 90L-150 180L-110 300Z',
+      [0, applyLight('#2A6260'), 0.4],
+      [1, applyLight('#2A6260'), 0],
+    ),
     fillPath('M-140 0V-62h40v18h56V-96H50v52h50V-66h40V0Z', applyLight('#D9A672', 0.15)),
     fillPath('M-140 0V-62h16V0ZM-44 0V-96h26V0ZM100 0V-66h14V0Z', applyLight('#9A6C54', 0.15)),
     strokeDashes('M-140 -65h40M-44 -99H50M100 -69h40', applyLight('#D9A672', 0.15), 8, '9 6'),

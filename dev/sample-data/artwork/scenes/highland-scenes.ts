@@ -74,9 +74,9 @@ export function drawLadakh(context: SceneContext): Markup {
   return [
     drawSky(context, [1330, 270]),
     drawMountains(context, 0.2, [120, 240], [1560, 270], [560, 150]),
-    drawHill(context, { leftY: 470, middleY: 610, rightY: 500, color: '#B9714F', distance: 0.42 }),
-    drawWater(context, 640, '#2FA6C0'),
-    drawHill(context, { leftY: 690, middleY: 770, rightY: 700, color: '#D9A066', distance: 0.12 }),
+    drawHill(context, { leftY: 470, middleY: 560, rightY: 480, color: '#B9714F', distance: 0.42 }),
+    drawWater(context, 590, '#12B4DC'),
+    drawHill(context, { leftY: 750, middleY: 786, rightY: 720, color: '#E6B57C', distance: 0.12 }),
     drawStupa(context, [1500, 750], 1),
     drawBoulder(context, [60, 770], 1.3),
     drawPavedRoad(context),

@@ -62,20 +62,20 @@ export function drawGondola({ applyLight }: SceneContext): Markup {
   const steelColor = applyLight('#35414F');
   const drawCabin = (x: number, scale: number): Markup =>
     transformGroup(
-      { origin: [x, 450 - x * 0.25], scale },
+      { origin: [x, 1000 - x * 0.6], scale },
       strokePath('M-14 3L14 -3M0 0q16 20 0 46', steelColor, 6),
       fillPath('M-32 44H32Q50 80 38 128H-38Q-50 80 -32 44Z', applyLight('#E23D2E')),
       fillPath('M-28 56H-3V92H-36ZM3 56H28L36 92H3Z', applyLight('#D8F0FA')),
     );
   return [
-    strokePath('M0 450L1600 50', steelColor, 3),
+    strokePath('M640 616L1600 40', steelColor, 3),
     strokePath(
-      'M1500 720L1526 70L1552 720M1486 80L1566 60M1504 620L1544 530L1512 440L1537 350L1519 260L1530 180',
+      'M1500 720L1526 70L1552 720M1492 108L1560 66M1504 620L1544 530L1512 440L1537 350L1519 260L1530 180',
       steelColor,
       6,
     ),
-    drawCabin(110, 0.6),
-    drawCabin(1370, 1.15),
+    drawCabin(1270, 0.62),
+    drawCabin(1420, 1.1),
   ];
 }
 

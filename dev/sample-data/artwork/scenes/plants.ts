@@ -1,5 +1,5 @@
 import { darkenColor, lightenColor, mixColors, WHITE } from '../color';
-import { buildEllipsePath, buildPolygonPath, getPolarPoint, type Point } from '../geometry';
+import { buildPolygonPath, formatPoint, getPolarPoint, type Point } from '../geometry';
 import {
   fillCircle,
   fillGradient,
@@ -105,11 +105,9 @@ export function drawFlowerBeds({ applyLight, random }: SceneContext, colors: str
       const buildBloomsPath = (): string =>
         mapRange(44, () => {
           const nearness = random(0, 1);
-          return buildEllipsePath(
-            projectPoint(random(left, right), nearness),
-            2 + nearness * 5,
-            2 + nearness * 7,
-          );
+          const size = Math.round(5 + nearness * 13);
+          const stem = formatPoint(projectPoint(random(left, right), nearness));
+          return `M${stem}c${-size} ${-size} ${size} ${-size} 0 0`;
         }).join('');
       return [
         fillGradient(

@@ -1,5 +1,11 @@
 import { SHADOW } from '../color';
-import { buildEllipsePath, buildPolygonPath, getPolarPoint, type Point } from '../geometry';
+import {
+  buildEllipsePath,
+  buildPolygonPath,
+  formatPoint,
+  getPolarPoint,
+  type Point,
+} from '../geometry';
 import { fillPath, mapRange, type Markup, strokePath, transformGroup } from '../svg';
 import { HORIZON_Y } from './canvas';
 import type { SceneContext } from './lighting';
@@ -50,6 +56,13 @@ export function drawPine(
   ];
 }
 
+/** A pointed leaf whose tip is `length` from `stem` in the direction of `degrees`. */
+function buildLeafPath(stem: Point, length: number, degrees: number): string {
+  const buildEdge = (edgeDegrees: number): string =>
+    `q${formatPoint(getPolarPoint(length * 0.65, edgeDegrees + 42))} ${formatPoint(getPolarPoint(length, edgeDegrees))}`;
+  return `M${formatPoint(stem)}${buildEdge(degrees)}${buildEdge(degrees + 180)}Z`;
+}
+
 export function drawPoplar(
   { applyLight, random }: SceneContext,
   origin: Point,
@@ -57,15 +70,12 @@ export function drawPoplar(
   [shaded, middle, sunlit]: Foliage,
   distance = 0,
 ): Markup {
+  const leafCount = Math.round(height / 8);
   const buildLeavesPath = (minimumX: number, maximumX: number): string =>
-    mapRange(26, (index) => {
-      const ratio = index / 26;
-      const taper = Math.sin((0.2 + ratio * 0.8) * Math.PI);
-      return buildEllipsePath(
-        [random(minimumX, maximumX) * taper, -120 - ratio * 360],
-        7 + taper * 9,
-        36,
-      );
+    mapRange(leafCount, (index) => {
+      const ratio = index / leafCount;
+      const x = random(minimumX, maximumX) * Math.sin((0.25 + ratio * 0.75) * Math.PI);
+      return buildLeafPath([x, -84 - ratio * 390], random(30, 52), x * 0.6 - 90);
     }).join('');
   return transformGroup(
     { origin, scale: height / 500 },
@@ -75,8 +85,8 @@ export function drawPoplar(
       'M0 -76C-70 -100 -40 -360 0 -500C40 -360 70 -100 0 -76Z',
       applyLight(middle, distance),
     ),
-    fillPath(buildLeavesPath(-36, -16), applyLight(shaded, distance)),
-    fillPath(buildLeavesPath(8, 34), applyLight(sunlit, distance)),
+    fillPath(buildLeavesPath(-42, -8), applyLight(shaded, distance)),
+    fillPath(buildLeavesPath(4, 42), applyLight(sunlit, distance)),
   );
 }
 
@@ -103,16 +113,20 @@ export function drawBroadleafTree(
 ): Markup {
   const [shadedLayer = [], ...litLayers] = foliage.map((color, layerIndex) => {
     const spread = 1 - layerIndex * 0.13;
-    const clustersPath = mapRange(30 - layerIndex * 7, (clusterIndex) => {
+    const clustersPath = mapRange(26 - layerIndex * 8, (clusterIndex) => {
       const [offsetX, offsetY] = getPolarPoint(
         Math.sqrt(random(0.02, 1)) * spread,
         clusterIndex * 137.5,
       );
       const [x, y] = [offsetX * 250 + layerIndex * 18, offsetY * 160 - 430 - layerIndex * 26];
-      const radius = random(44, 66) - layerIndex * 11;
+      const radius = random(44, 66) - layerIndex * 15;
       const edgeLeaves = mapRange(12, (leafIndex) => {
-        const [leafX, leafY] = getPolarPoint(radius * random(0.85, 1.2), leafIndex * 30);
-        return buildEllipsePath([x + leafX * 1.2, y + leafY * 0.75], random(9, 17), random(7, 11));
+        const [leafX, leafY] = getPolarPoint(radius * random(0.72, 1), leafIndex * 30);
+        return buildLeafPath(
+          [x + leafX * 1.2, y + leafY * 0.75],
+          random(28, 40),
+          leafIndex * 30 + random(-40, 40),
+        );
       });
       return buildEllipsePath([x, y], radius * 1.2, radius * 0.75) + edgeLeaves.join('');
     }).join('');

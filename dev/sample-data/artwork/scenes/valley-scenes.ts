@@ -26,21 +26,21 @@ function drawFoothills(context: SceneContext): Markup {
 
 export function drawDalLake(context: SceneContext): Markup {
   return [
-    drawSky(context, [1380, 250]),
-    drawMountains(context, 0.3, [140, 250], [1090, 270], [560, 160]),
+    drawSky(context, [1380, 190]),
+    drawMountains(context, 0.3, [140, 210], [1090, 230], [560, 120]),
     drawHill(context, {
-      leftY: 430,
-      middleY: 480,
-      rightY: 420,
+      leftY: 370,
+      middleY: 410,
+      rightY: 360,
       color: '#4A7A80',
-      distance: 0.5,
-      treeHeight: 34,
+      distance: 0.4,
+      treeHeight: 40,
     }),
-    drawWater(context, 500, '#3E9DB8'),
-    drawHouseboat(context, [130, 524], 0.72),
-    drawHouseboat(context, [1430, 530], 0.8),
-    drawShikara(context, [90, 680], 0.62),
-    drawShikara(context, [1470, 730], 0.9),
+    drawWater(context, 420, '#3E9DB8'),
+    drawHouseboat(context, [130, 440], 0.6),
+    drawHouseboat(context, [1400, 446], 0.72),
+    drawShikara(context, [120, 660], 0.5),
+    drawShikara(context, [1490, 620], 0.66),
     drawPavedRoad(context),
   ];
 }
@@ -48,8 +48,8 @@ export function drawDalLake(context: SceneContext): Markup {
 export function drawChinarGrove(context: SceneContext): Markup {
   const { random } = context;
   return [
-    drawSky(context, [1120, 190]),
-    drawMountains(context, 0.34, [1150, 290], [660, 170]),
+    drawSky(context, [800, 150]),
+    drawMountains(context, 0.34, [1150, 290], [600, 170]),
     drawFoothills(context),
     drawField(context, '#E3A548'),
     [280, 560, 1040, 1320].map((x) =>

@@ -90,7 +90,7 @@ export function drawDualSport({ base, accent }: Paint): VehicleDrawing {
       'M1228 1130Q1214 1184 1184 1226',
     ),
     drawRoundHeadlamp([1240, 1010], base),
-    drawIndicator([1190, 912]),
+    drawIndicator([1180, 930]),
     drawHandlebar({
       clamp: [1030, 1068],
       rise: 92,

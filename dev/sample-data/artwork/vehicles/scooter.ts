@@ -183,7 +183,6 @@ export function drawSportScooter({ base, accent }: Paint): VehicleDrawing {
 export function drawRetroScooter({ base, accent }: Paint): VehicleDrawing {
   return assembleScooter(CHROME, [
     drawPanel('M-150 700H540Q580 620 548 500Q520 330 640 290L400 240L100 460Z', base),
-    drawFloorboard(base),
     drawPanel(buildRectanglePath([-310, 570], 90, 90, 26), RED),
     drawPanel(
       'M-340 410C-300 580 -170 700 40 694C260 686 430 560 450 400Q456 320 380 322Q200 380 0 384Z',
@@ -201,12 +200,13 @@ export function drawRetroScooter({ base, accent }: Paint): VehicleDrawing {
       accent,
     ),
     drawPanel(
-      'M820 290Q930 310 950 480Q956 700 890 940Q950 976 1030 944Q1130 780 1170 560L1060 440Q1030 230 900 186H820Z',
+      'M820 290Q930 310 950 480Q956 700 890 940Q950 976 1030 944Q1130 780 1170 560L1060 440Q1030 230 900 182H480Q400 190 380 290Z',
       base,
       drawReflection('M1010 920Q1096 770 1130 600Q1060 760 990 880Z'),
       strokePath('M1086 760h34M1096 730h34M1106 700h34', darkenColor(base, 0.6), 10),
     ),
-    drawTube('M600 286H810Q930 306 950 480Q956 700 890 940', CHROME, 16),
+    drawTube('M620 300H830', BLACK, 18),
+    drawTube('M400 286H810Q930 306 950 480Q956 700 890 940', CHROME, 16),
     drawPanel(
       'M1010 320C1010 500 1130 590 1270 584C1400 578 1490 500 1506 410Q1400 440 1290 420Q1130 390 1010 320Z',
       base,

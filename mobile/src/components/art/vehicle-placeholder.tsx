@@ -23,7 +23,7 @@ const LIGHT_PALETTE = {
 };
 const DARK_PALETTE = {
   sky: '#182A39',
-  sun: '#6B5B3C',
+  sun: '#6F879A',
   peaks: '#263D50',
   snow: '#4A657B',
   hills: '#1F3343',
@@ -46,7 +46,8 @@ const ROAD_PATH = 'M0 166Q160 158 320 166V200H0Z';
 /** Fills its parent, cropping like a photo with `contentFit="cover"`. */
 export function VehiclePlaceholder({ type, isDark }: VehiclePlaceholderProps): ReactElement {
   const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
-  const { wheelbase, wheelRadius, bodyPath, tubesPath, accentPath } = VEHICLE_SILHOUETTES[type];
+  const { wheelbase, wheelRadius, bodyPath, tubesPath, accentPath, detailPath } =
+    VEHICLE_SILHOUETTES[type];
   const rearAxleX = (WIDTH - wheelbase * VEHICLE_SCALE) / 2;
   return (
     <Svg
@@ -76,6 +77,13 @@ export function VehiclePlaceholder({ type, isDark }: VehiclePlaceholderProps): R
           <Path d={tubesPath} strokeWidth={5.5} strokeLinecap="round" strokeLinejoin="round" />
         </G>
         <Path d={bodyPath} fill={palette.vehicle} />
+        <Path
+          d={detailPath}
+          fill="none"
+          stroke={palette.hills}
+          strokeWidth={2}
+          strokeLinecap="round"
+        />
         <Path d={accentPath} fill={BRAND_COLORS.saffron} />
       </G>
     </Svg>
