@@ -31,3 +31,13 @@ export function calculateFreeStock(
 ): number {
   return Math.max(0, stock - calculatePeakUsage(usages, range));
 }
+
+/** Lists the usages that include an instant of `range` at which more than `stock` is in use. */
+export function findOverbookedUsages<Usage extends GearUsage>(
+  stock: number,
+  usages: readonly Usage[],
+  range: Period,
+): Usage[] {
+  const usagesInRange = usages.filter((usage) => hasOverlap(usage, range));
+  return usagesInRange.filter((usage) => calculatePeakUsage(usagesInRange, usage) > stock);
+}

@@ -3,6 +3,7 @@ import { DAY_MS } from './hub-time';
 import type { Period } from './period';
 
 export const SERVICE_BUFFER_MS = DAY_MS;
+export const LIVE_STATUSES: readonly BookingStatus[] = ['held', 'confirmed', 'picked_up'];
 
 /** The fields of a booking that determine what it occupies, as epoch milliseconds. */
 export interface Occupancy {
@@ -24,7 +25,7 @@ export function getEffectiveStatus(
 }
 
 export function isLiveStatus(status: BookingStatus): boolean {
-  return status === 'held' || status === 'confirmed' || status === 'picked_up';
+  return LIVE_STATUSES.includes(status);
 }
 
 export function isOverdue(
