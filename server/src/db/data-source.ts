@@ -1,0 +1,28 @@
+import pg from 'pg';
+import { DataSource } from 'typeorm';
+
+import { entities } from './entities';
+import { migrations } from './migrations';
+
+const POOL_SIZE = 10;
+const CONNECT_TIMEOUT_MS = 10_000;
+const LOCK_TIMEOUT_MS = 10_000;
+
+// pg would parse `date` columns as midnight in the process time zone.
+pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+
+export function createDataSource(databaseUrl: string): DataSource {
+  return new DataSource({
+    type: 'postgres',
+    url: databaseUrl,
+    driver: pg,
+    entities,
+    migrations,
+    poolSize: POOL_SIZE,
+    connectTimeoutMS: CONNECT_TIMEOUT_MS,
+    // Selects gen_random_uuid(), which PostgreSQL 13 and later have without an extension.
+    uuidExtension: 'pgcrypto',
+    installExtensions: false,
+    extra: { lock_timeout: LOCK_TIMEOUT_MS },
+  });
+}

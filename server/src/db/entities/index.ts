@@ -1,0 +1,29 @@
+import { BlockEntity } from './block';
+import { BookingEntity } from './booking';
+import { BookingGearEntity } from './booking-gear';
+import { CounterRecordEntity } from './counter-record';
+import { GearItemEntity } from './gear-item';
+import { PaymentEntity } from './payment';
+import { PhotoEntity } from './photo';
+import { RateLimitEntity } from './rate-limit';
+import { SessionEntity } from './session';
+import { SettingsEntity } from './settings';
+import { SignInCodeEntity } from './sign-in-code';
+import { UserEntity } from './user';
+import { VehicleEntity } from './vehicle';
+
+export const entities = [
+  BlockEntity,
+  BookingEntity,
+  BookingGearEntity,
+  CounterRecordEntity,
+  GearItemEntity,
+  PaymentEntity,
+  PhotoEntity,
+  RateLimitEntity,
+  SessionEntity,
+  SettingsEntity,
+  SignInCodeEntity,
+  UserEntity,
+  VehicleEntity,
+];
