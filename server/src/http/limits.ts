@@ -1,0 +1,77 @@
+import { SIGN_IN_RESEND_SECONDS } from '@zoji/core';
+import {
+  type RateLimiterAbstract,
+  RateLimiterMemory,
+  RateLimiterPostgres,
+  RateLimiterRes,
+} from 'rate-limiter-flexible';
+import type { DataSource } from 'typeorm';
+
+import { createRateLimitError } from './api-error';
+
+/** At most `points` events in `duration` seconds of system time. */
+interface RateLimit {
+  points: number;
+  duration: number;
+}
+
+export interface Limits {
+  codeAttempts: RateLimit;
+  codeResend: RateLimit;
+  codesPerPhone: RateLimit;
+  codesPerAddress: RateLimit;
+  /** Null disables the limit. */
+  requestsPerAddress: RateLimit | null;
+  maxHoldsPerDay: number;
+}
+
+// Per-address limits are high because mobile carriers put many users behind one address.
+export const DEFAULT_LIMITS: Limits = {
+  codeAttempts: { points: 5, duration: 15 * 60 },
+  codeResend: { points: 1, duration: SIGN_IN_RESEND_SECONDS },
+  codesPerPhone: { points: 5, duration: 60 * 60 },
+  codesPerAddress: { points: 100, duration: 60 * 60 },
+  requestsPerAddress: { points: 3000, duration: 60 },
+  maxHoldsPerDay: 20,
+};
+
+type SharedLimitName = 'codeAttempts' | 'codeResend' | 'codesPerPhone' | 'codesPerAddress';
+
+export interface Limiters extends Record<SharedLimitName, RateLimiterAbstract> {
+  requestsPerAddress: RateLimiterAbstract | null;
+}
+
+export function createLimiters(dataSource: DataSource, limits: Limits): Limiters {
+  function createSharedLimiter(name: SharedLimitName): RateLimiterAbstract {
+    return new RateLimiterPostgres({
+      ...limits[name],
+      keyPrefix: name,
+      storeClient: dataSource,
+      storeType: 'typeorm',
+      tableName: 'rate_limit',
+      tableCreated: true,
+    });
+  }
+
+  return {
+    codeAttempts: createSharedLimiter('codeAttempts'),
+    codeResend: createSharedLimiter('codeResend'),
+    codesPerPhone: createSharedLimiter('codesPerPhone'),
+    codesPerAddress: createSharedLimiter('codesPerAddress'),
+    // Counted per instance, so that refusing a flood costs no database write.
+    requestsPerAddress:
+      limits.requestsPerAddress &&
+      new RateLimiterMemory({ ...limits.requestsPerAddress, keyPrefix: 'requestsPerAddress' }),
+  };
+}
+
+/** Counts one event for `key`, or throws `rate_limited`. */
+export async function consumeLimit(limiter: RateLimiterAbstract, key: string): Promise<void> {
+  try {
+    await limiter.consume(key);
+  } catch (rejection) {
+    if (rejection instanceof RateLimiterRes)
+      throw createRateLimitError(limiter.keyPrefix, rejection.msBeforeNext);
+    throw rejection;
+  }
+}
