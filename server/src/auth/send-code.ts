@@ -1,0 +1,30 @@
+import type { ServerContext } from '../context';
+import { SignInCodeEntity } from '../db/entities/sign-in-code';
+import { callAdapter } from '../http/call-adapter';
+import { consumeLimit } from '../http/limits';
+import { CODE_LIFETIME_MS, generateSignInCode, hashSignInCode } from './sign-in-codes';
+
+/** Sends a new code to `phone`, replacing its previous one. Never reads the user table. */
+export async function sendCode(
+  context: ServerContext,
+  phone: string,
+  ipAddress: string,
+): Promise<void> {
+  const { dataSource, limiters, smsSender, codeSecret, clock } = context;
+  // The resend interval is checked first, so that a double tap uses none of the hourly quota.
+  await consumeLimit(limiters.codeResend, phone);
+  await consumeLimit(limiters.codesPerAddress, ipAddress);
+  await consumeLimit(limiters.codesPerPhone, phone);
+
+  const code = generateSignInCode();
+  await dataSource.manager.upsert(
+    SignInCodeEntity,
+    {
+      phone,
+      codeHash: hashSignInCode(codeSecret, phone, code),
+      expiresAt: new Date(clock() + CODE_LIFETIME_MS),
+    },
+    ['phone'],
+  );
+  await callAdapter('smsSender.sendCode', () => smsSender.sendCode({ phone, code }));
+}
