@@ -1,0 +1,15 @@
+import type { RouteHandlers } from '../http/route-handlers';
+import { listGear } from './list-gear';
+import { readBookableYear, readCalendar } from './read-calendar';
+import { readVehicle } from './read-vehicle';
+import { searchVehicles } from './search-vehicles';
+
+export const availabilityHandlers = {
+  'GET /vehicles': (context, { user, query }) => searchVehicles(context, user, query),
+  'GET /vehicles/:id': (context, { params }) => readVehicle(context, params.id),
+  'GET /vehicles/:id/calendar': (context, { user, params, query }) =>
+    readCalendar(context, { ...query, vehicleId: params.id, viewer: user }),
+  'GET /vehicles/:id/availability': (context, { user, params, query }) =>
+    readBookableYear(context, { ...query, vehicleId: params.id, viewer: user }),
+  'GET /gear': (context, { user, query }) => listGear(context, user, query),
+} satisfies Partial<RouteHandlers>;
