@@ -1,0 +1,105 @@
+import { type EntityManager, In } from 'typeorm';
+
+import type { Clock, ServerContext } from '../context';
+import { BookingEntity } from '../db/entities/booking';
+import { BookingGearEntity } from '../db/entities/booking-gear';
+import { GearItemEntity } from '../db/entities/gear-item';
+import { UserEntity } from '../db/entities/user';
+import { VehicleEntity } from '../db/entities/vehicle';
+import { createNotFoundError } from '../http/api-error';
+import { expireHoldsOnResources } from './expire-holds';
+
+/** Excludes other lockers, but not the foreign key checks of unrelated inserts. */
+const ROW_LOCK = { lock: { mode: 'for_no_key_update' }, order: { id: 'ASC' } } as const;
+
+export interface ResourceIds {
+  userId?: string;
+  vehicleIds?: readonly string[];
+  gearItemIds?: readonly string[];
+}
+
+/** A transaction that holds its locks. An id that does not exist has no row here. */
+export interface LockScope {
+  manager: EntityManager;
+  /** Read after the locks were acquired, so waiting for them cannot revive an expired hold. */
+  now: number;
+  renter: UserEntity | null;
+  vehicles: VehicleEntity[];
+  gearItems: GearItemEntity[];
+}
+
+export interface BookingLockScope extends LockScope {
+  booking: BookingEntity;
+  gearLines: BookingGearEntity[];
+}
+
+function lockRenter(manager: EntityManager, userId: string): Promise<UserEntity | null> {
+  return manager.findOne(UserEntity, { where: { id: userId }, ...ROW_LOCK });
+}
+
+/** Locks the renter, then vehicles, then gear, each in id order, which rules out deadlocks. */
+async function lockResources(
+  manager: EntityManager,
+  clock: Clock,
+  { userId, vehicleIds = [], gearItemIds = [] }: ResourceIds,
+): Promise<LockScope> {
+  const renter = userId ? await lockRenter(manager, userId) : null;
+  const vehicles =
+    vehicleIds.length > 0
+      ? await manager.find(VehicleEntity, { where: { id: In(vehicleIds) }, ...ROW_LOCK })
+      : [];
+  const gearItems =
+    gearItemIds.length > 0
+      ? await manager.find(GearItemEntity, { where: { id: In(gearItemIds) }, ...ROW_LOCK })
+      : [];
+  const now = clock();
+  await expireHoldsOnResources(manager, { userId: userId ?? null, vehicleIds, gearItemIds }, now);
+  return { manager, now, renter, vehicles, gearItems };
+}
+
+/**
+ * Runs `work` in a transaction that holds the locks on `ids`. `work` must use only the scope's
+ * manager, and must not call an adapter.
+ */
+export function withLocks<Result>(
+  { dataSource, clock }: ServerContext,
+  ids: ResourceIds,
+  work: (scope: LockScope) => Promise<Result>,
+): Promise<Result> {
+  return dataSource.transaction(async (manager) => work(await lockResources(manager, clock, ids)));
+}
+
+/** Like `withLocks`, for the renter, vehicle and gear of a booking, plus `additionalIds`. */
+export function withBookingLocks<Result>(
+  { dataSource, clock }: ServerContext,
+  bookingId: string,
+  work: (scope: BookingLockScope) => Promise<Result>,
+  additionalIds: Omit<ResourceIds, 'userId'> = {},
+): Promise<Result> {
+  return dataSource.transaction(async (manager) => {
+    const owner = await manager.findOne(BookingEntity, {
+      where: { id: bookingId },
+      select: { userId: true },
+    });
+    if (!owner) throw createNotFoundError('Booking', bookingId);
+
+    // A booking's vehicle and gear change only under its renter's lock, so they are read after it.
+    await lockRenter(manager, owner.userId);
+    const { vehicleId } = await manager.findOneOrFail(BookingEntity, {
+      where: { id: bookingId },
+      select: { vehicleId: true },
+    });
+    const gearLines = await manager.findBy(BookingGearEntity, { bookingId });
+
+    const scope = await lockResources(manager, clock, {
+      userId: owner.userId,
+      vehicleIds: [vehicleId, ...(additionalIds.vehicleIds ?? [])],
+      gearItemIds: [
+        ...gearLines.map((line) => line.gearItemId),
+        ...(additionalIds.gearItemIds ?? []),
+      ],
+    });
+    const booking = await manager.findOneByOrFail(BookingEntity, { id: bookingId });
+    return work({ ...scope, booking, gearLines });
+  });
+}
