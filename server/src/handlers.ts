@@ -1,0 +1,17 @@
+import { authHandlers } from './auth/routes';
+import { availabilityHandlers } from './availability/routes';
+import { bookingHandlers } from './bookings/routes';
+import { catalogueHandlers } from './catalogue/routes';
+import type { RouteHandlers } from './http/route-handlers';
+import { photoHandlers } from './photos/routes';
+import { settingsHandlers } from './settings/routes';
+
+/** The type check fails here if a route of the contract has no handler. */
+export const handlers: RouteHandlers = {
+  ...authHandlers,
+  ...availabilityHandlers,
+  ...bookingHandlers,
+  ...catalogueHandlers,
+  ...photoHandlers,
+  ...settingsHandlers,
+};

@@ -1,0 +1,38 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import type { ServerContext } from './context';
+import { type AppOptions, createApp } from './create-app';
+import { startJobs } from './jobs/start-jobs';
+
+const SHUTDOWN_TIMEOUT_MS = 15_000;
+
+export interface ServerOptions extends AppOptions {
+  databaseUrl: string;
+  host: string;
+  port: number;
+}
+
+/**
+ * Starts the API and the jobs, and returns the port. On SIGINT or SIGTERM it stops accepting
+ * connections, lets running requests and jobs finish, and closes the database pool.
+ */
+export async function startServer(context: ServerContext, options: ServerOptions): Promise<number> {
+  const jobs = await startJobs(context, options.databaseUrl);
+  const server = createServer(createApp(context, options)).listen(options.port, options.host);
+  await once(server, 'listening');
+
+  async function shutDown(): Promise<void> {
+    if (!server.listening) return;
+    context.logger.info('Shutting down');
+    setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+    await Promise.all([once(server.close(), 'close'), jobs.stop()]);
+    await context.dataSource.destroy();
+    // An adapter may keep its own sockets or timers open.
+    process.exit(0);
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void shutDown());
+
+  return (server.address() as AddressInfo).port;
+}
