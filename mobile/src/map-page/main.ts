@@ -1,5 +1,5 @@
 // Entry point of the bundled map page. `npm run build:map` inlines it into the HTML asset.
-import { control, latLngBounds, Map as LeafletMap } from 'leaflet';
+import { control, latLng, latLngBounds, Map as LeafletMap } from 'leaflet';
 
 import { addControls } from './controls';
 import { createElement } from './create-element';
@@ -13,16 +13,18 @@ import { VectorTileLayer } from './vector-tile-layer';
 declare const MAP_DATA: MapData;
 
 /** The orientation map stops before the zoom at which it would be mistaken for a street map. */
-const ZOOM_LEVELS = {
-  orientation: { initialZoom: 14, maxZoom: 15 },
-  street: { initialZoom: 16, maxZoom: 17 },
+const VIEW_SETTINGS = {
+  orientation: { initialZoom: 14, maxZoom: 15, pinAreaMetres: 1400 },
+  street: { initialZoom: 16, maxZoom: 17, pinAreaMetres: 350 },
 };
 
 const { kind, bounds, tiles, labels } = MAP_DATA;
 const { pin, isDark, isInteractive, language, text } = decodePageOptions(location.hash);
-const { initialZoom, maxZoom } = ZOOM_LEVELS[kind];
+const { initialZoom, maxZoom, pinAreaMetres } = VIEW_SETTINGS[kind];
 const isAnimated = !matchMedia('(prefers-reduced-motion: reduce)').matches;
 const maxBounds = latLngBounds([bounds.south, bounds.west], [bounds.north, bounds.east]);
+// A pin near the edge of the tiles would otherwise be clipped by the viewport.
+maxBounds.extend(latLng(pin.latitude, pin.longitude).toBounds(pinAreaMetres));
 
 document.documentElement.lang = language;
 document.documentElement.classList.toggle('dark', isDark);
