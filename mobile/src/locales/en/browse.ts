@@ -1,1 +1,38 @@
-export const browse = {};
+export const browse = {
+  title: 'Ride Kashmir',
+  hubLine: '%{name} · open %{hours}',
+  dates: {
+    prompt: 'When do you ride?',
+    hint: 'Add dates to see what is free',
+    times: 'Pickup %{pickup} · Return %{return}',
+    sheetTitle: 'Your dates',
+    apply: 'Show free bikes',
+    clear: 'Clear dates',
+  },
+  typeFilter: 'Type of bike',
+  allTypes: 'All',
+  free: 'Free for your dates',
+  tripTotal: 'for %{duration}, with GST',
+  unchecked: 'We couldn’t check your dates, so this is every bike, free or not.',
+  notice: 'From the hub · %{dates}',
+  savedQuote: { title: 'Your saved quote', resume: 'Resume your quote', discard: 'Discard quote' },
+  emptyFleet: {
+    title: 'No bikes here yet',
+    message: 'The hub is still setting up its fleet. Check back soon.',
+    action: 'Check again',
+  },
+  emptyType: {
+    title: 'None of this type',
+    freeTitle: 'None of this type is free',
+    message: 'There are other bikes to choose from.',
+    action: 'Show all types',
+  },
+  nothingFree: {
+    title: 'Every bike is taken for %{dates}',
+    message: 'Try other dates, or open a bike to see its nearest free days.',
+    changeDates: 'Change dates',
+    fleetTitle: 'Free on other days',
+  },
+  takenTitle: 'Taken for your dates',
+  seeFreeDates: 'See its nearest free dates',
+};

@@ -1,3 +1,40 @@
 import type { browse as english } from '../en/browse';
 
-export const browse: typeof english = {};
+export const browse: typeof english = {
+  title: 'कश्मीर की सवारी',
+  hubLine: '%{name} · %{hours} खुला',
+  dates: {
+    prompt: 'सवारी कब करनी है?',
+    hint: 'खाली बाइक देखने के लिए तारीखें चुनें',
+    times: 'पिकअप %{pickup} · वापसी %{return}',
+    sheetTitle: 'आपकी तारीखें',
+    apply: 'खाली बाइक दिखाएँ',
+    clear: 'तारीखें हटाएँ',
+  },
+  typeFilter: 'बाइक का प्रकार',
+  allTypes: 'सभी',
+  free: 'आपकी तारीखों में खाली',
+  tripTotal: '%{duration} के लिए, GST सहित',
+  unchecked: 'आपकी तारीखों की जाँच नहीं हो सकी, इसलिए सभी बाइक दिख रही हैं, खाली हों या नहीं।',
+  notice: 'हब की सूचना · %{dates}',
+  savedQuote: { title: 'आपका सेव किया कोटेशन', resume: 'कोटेशन जारी रखें', discard: 'कोटेशन हटाएँ' },
+  emptyFleet: {
+    title: 'अभी कोई बाइक नहीं',
+    message: 'हब अपनी बाइकें जोड़ रहा है। कुछ समय बाद देखें।',
+    action: 'फिर देखें',
+  },
+  emptyType: {
+    title: 'इस प्रकार की कोई बाइक नहीं',
+    freeTitle: 'इस प्रकार की कोई बाइक खाली नहीं',
+    message: 'चुनने के लिए दूसरी बाइकें हैं।',
+    action: 'सभी प्रकार दिखाएँ',
+  },
+  nothingFree: {
+    title: '%{dates} में कोई बाइक खाली नहीं',
+    message: 'दूसरी तारीखें चुनें, या किसी बाइक को खोलकर उसके नज़दीकी खाली दिन देखें।',
+    changeDates: 'तारीखें बदलें',
+    fleetTitle: 'दूसरे दिनों में खाली',
+  },
+  takenTitle: 'आपकी तारीखों में खाली नहीं',
+  seeFreeDates: 'नज़दीकी खाली तारीखें देखें',
+};

@@ -1,3 +1,15 @@
 import type { gear as english } from '../en/gear';
 
-export const gear: typeof english = {};
+export const gear: typeof english = {
+  title: 'सामान जोड़ें',
+  intro: 'सब वैकल्पिक है। बाइक के साथ लें और उसी के साथ लौटाएँ।',
+  lineTotal: 'कुल %{amount}',
+  unavailable: 'इन तारीखों में उपलब्ध नहीं',
+  remaining: { one: 'सिर्फ़ %{count} उपलब्ध', other: 'सिर्फ़ %{count} उपलब्ध' },
+  bikeOnly: 'सिर्फ़ बाइक, GST सहित',
+  bikeAndItems: 'बाइक और %{items}, GST सहित',
+  unchecked: 'आपकी तारीखों में उपलब्ध सामान की जाँच नहीं हो सकी। बुकिंग से पहले जाँच होगी।',
+  shortage: 'आपका चुना कुछ सामान अब इन तारीखों में उपलब्ध नहीं है।',
+  keepAvailable: 'जो उपलब्ध है वही रखें',
+  empty: { title: 'जोड़ने के लिए सामान नहीं', message: 'हब पर अभी किराए का सामान नहीं है।' },
+};

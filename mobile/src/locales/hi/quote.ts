@@ -1,3 +1,67 @@
 import type { quote as english } from '../en/quote';
 
-export const quote: typeof english = {};
+export const quote: typeof english = {
+  title: 'आपका कोटेशन',
+  price: {
+    rental: 'किराया',
+    gst: 'GST %{percent}%',
+    gstBase: 'किराए और %{gearTotal} के सामान पर',
+    total: 'कुल',
+    advance: 'अभी एडवांस',
+    balance: 'पिकअप पर बाकी',
+    deposit: 'वापसी योग्य डिपॉज़िट, पिकअप पर',
+  },
+  depositTerms:
+    'यह वापसी पर लौटा दिया जाता है। हब सिर्फ़ नुकसान या गुम सामान के लिए इसमें से रकम रख सकता है, और उसे लिखकर कारण बताना होगा।',
+  refund: {
+    title: 'रद्द करने पर',
+    amount: '%{amount} वापस',
+    none: 'रिफ़ंड नहीं',
+    until: '%{time} तक',
+    afterwards: 'उसके बाद',
+    pickupSoon: 'पिकअप में %{hours} घंटे से कम बचे हैं।',
+  },
+  changeDates: 'तारीखें बदलें',
+  changeGear: 'सामान बदलें',
+  bring: {
+    title: 'हब पर साथ लाएँ',
+    documents: 'अपना असली लाइसेंस और फ़ोटो आईडी',
+    documentsDetail: 'काउंटर पर दिखाएँ। कुछ भी अपलोड नहीं होता।',
+    money: 'बाकी रकम और डिपॉज़िट के %{amount}',
+    moneyDetail: 'पिकअप पर और कोई शुल्क नहीं लगता।',
+  },
+  checklist: {
+    title: 'बुक करने से पहले',
+    licence: {
+      MCWG: 'मेरे पास गियर वाला लाइसेंस (MCWG) है',
+      MCWOG: 'मेरे पास दोपहिया लाइसेंस (MCWOG या MCWG) है',
+    },
+    photoId: 'मेरे साथ सरकारी फ़ोटो आईडी होगी',
+    photoIdTypes: 'राष्ट्रीय पहचान पत्र, पासपोर्ट या वोटर आईडी',
+    age: 'मेरी उम्र 18 साल या अधिक है',
+    incomplete: 'बुक करने के लिए तीनों पर टिक करें',
+  },
+  book: 'बुक करें',
+  payNow: 'अभी देना है',
+  retryPayment: 'फिर भुगतान करें',
+  payAdvance: 'एडवांस दें',
+  callHub: 'बुकिंग के लिए हब को कॉल करें',
+  callNote: 'हब की पुष्टि तक कुछ भी होल्ड नहीं होता। %{phone} पर कॉल करें।',
+  visitHub: 'बुकिंग के लिए हब पर आएँ। तब तक कुछ भी होल्ड नहीं होता।',
+  offline: 'आप ऑफ़लाइन हैं। बुक करने के लिए इंटरनेट से जुड़ें; कोटेशन सेव है।',
+  refusal: {
+    seeAlternatives: 'देखें क्या खाली है',
+    chooseDates: 'नई तारीखें चुनें',
+    gearShortage: 'पर्याप्त उपलब्ध नहीं: %{names}।',
+    age: 'उम्र पिकअप की तारीख पर गिनी जाती है। जन्मतिथि गलत हो तो हब से बात करें।',
+    contactSupport: 'सहायता से संपर्क करें',
+    newPrice: 'अब कुल %{total} है और डिपॉज़िट %{deposit}। कोई पैसा नहीं कटा।',
+    priceTitle: 'कीमत बदल गई है',
+    datesTitle: 'ये तारीखें अब बुक नहीं हो सकतीं',
+  },
+  empty: {
+    title: 'अभी कोई कोटेशन नहीं',
+    message: 'पूरी कीमत देखने के लिए बाइक और तारीखें चुनें।',
+    action: 'बाइक देखें',
+  },
+};

@@ -1,0 +1,110 @@
+import { getDayStatus, type UnavailablePeriod } from '@zoji/core';
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, type DateData } from 'react-native-calendars';
+
+import { Card } from '@/components/common/card';
+import { spacing } from '@/constants/spacing';
+
+import { CalendarDay, type DateRange } from './calendar-day';
+import { CalendarHeader } from './calendar-header';
+import { CalendarLegend } from './calendar-legend';
+
+const MONDAY = 1;
+const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+
+// The library memoizes its days and remounts them when `dayComponent` changes identity, so the
+// component is constant and reads its content from a context.
+const DayRendererContext = createContext<(date: string) => ReactNode>(() => null);
+
+function GridDay({ date }: { date?: DateData }): ReactNode {
+  const renderDay = useContext(DayRendererContext);
+  return date ? renderDay(date.dateString) : null;
+}
+
+/** The header is outside the grid, so that its arrows keep focus when the month changes. */
+function EmptyHeader(): ReactNode {
+  return null;
+}
+
+function getMonth(date: string): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+function clampMonth(month: string, minMonth: string, maxMonth: string): string {
+  if (month < minMonth) return minMonth;
+  return month > maxMonth ? maxMonth : month;
+}
+
+interface MonthCalendarProps {
+  range: DateRange | null;
+  onDayPress: (date: string) => void;
+  /** The hub's current date, which is also the first that can be chosen. */
+  today: string;
+  maxDate: string;
+  /** Omit when availability is unknown: days then have no status, and there is no legend. */
+  unavailable?: readonly UnavailablePeriod[];
+  isDayEnabled?: (date: string) => boolean;
+}
+
+export function MonthCalendar({
+  range,
+  onDayPress,
+  today,
+  maxDate,
+  unavailable,
+  isDayEnabled = () => true,
+}: MonthCalendarProps): ReactNode {
+  const [page, setPage] = useState({ from: range?.from, month: range && getMonth(range.from) });
+  // A selection made elsewhere, such as a suggested date, brings its month into view.
+  if (range && range.from !== page.from) setPage({ from: range.from, month: getMonth(range.from) });
+
+  const minMonth = getMonth(today);
+  const maxMonth = getMonth(maxDate);
+  const month = clampMonth(page.month ?? minMonth, minMonth, maxMonth);
+
+  const renderDay = (date: string): ReactNode => (
+    <CalendarDay
+      date={date}
+      status={unavailable && date >= today ? getDayStatus(date, unavailable) : undefined}
+      range={range}
+      isToday={date === today}
+      isEnabled={date >= today && date <= maxDate && isDayEnabled(date)}
+      onPress={onDayPress}
+    />
+  );
+
+  return (
+    <Card style={styles.card}>
+      <CalendarHeader
+        month={month}
+        minMonth={minMonth}
+        maxMonth={maxMonth}
+        onChange={(nextMonth) => setPage({ from: range?.from, month: nextMonth })}
+      />
+      <DayRendererContext value={renderDay}>
+        <Calendar
+          key={month}
+          current={`${month}-01`}
+          firstDay={MONDAY}
+          hideExtraDays
+          customHeader={EmptyHeader}
+          dayComponent={GridDay}
+          theme={GRID_THEME}
+          style={styles.grid}
+        />
+      </DayRendererContext>
+      {unavailable && (
+        <View style={styles.legend}>
+          <CalendarLegend />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.xs, paddingBottom: spacing.sm, gap: spacing.xs },
+  grid: { paddingLeft: 0, paddingRight: 0 },
+  legend: { paddingVertical: spacing.xs },
+});

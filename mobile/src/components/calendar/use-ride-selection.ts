@@ -1,0 +1,96 @@
+import {
+  listPickupSlots,
+  listReturnSlots,
+  toHubDate,
+  toHubTime,
+  type Period,
+  type SlotConstraints,
+} from '@zoji/core';
+import { useState } from 'react';
+
+import {
+  findPickup,
+  findRide,
+  getRestartReason,
+  listPickupSlotsForReturn,
+  type RestartReason,
+} from './ride-selection';
+
+interface RideSelectionOptions {
+  ride: Period | null;
+  onChange: (ride: Period | null) => void;
+  constraints: SlotConstraints;
+  isPickupFixed: boolean;
+}
+
+interface RideSelection {
+  pickupAt: number | undefined;
+  restartReason: RestartReason | undefined;
+  pickupSlots: number[];
+  returnSlots: number[];
+  isDayEnabled: (date: string) => boolean;
+  selectDay: (date: string) => void;
+  selectPickupSlot: (slot: number) => void;
+  selectReturnSlot: (slot: number) => void;
+}
+
+/** The first day selected is the pickup and the second the return. A third starts again. */
+export function useRideSelection({
+  ride,
+  onChange,
+  constraints,
+  isPickupFixed,
+}: RideSelectionOptions): RideSelection {
+  const [pending, setPending] = useState<{ pickupAt: number; restartReason?: RestartReason }>();
+  const [preferredTime, setPreferredTime] = useState<string>();
+  const [previousStart, setPreviousStart] = useState(ride?.start);
+  if (ride?.start !== previousStart) {
+    setPreviousStart(ride?.start);
+    if (ride) setPending(undefined);
+  }
+
+  const { unavailable } = constraints;
+  const pickupAt = ride?.start ?? pending?.pickupAt;
+  const isChoosingReturn = pickupAt !== undefined && (isPickupFixed || !ride);
+
+  const findRideTo = (date: string): Period | undefined =>
+    isChoosingReturn ? findRide(pickupAt, date, unavailable) : undefined;
+  const findPickupOn = (date: string): number | undefined =>
+    isPickupFixed ? undefined : findPickup(date, constraints, preferredTime);
+
+  function selectDay(date: string): void {
+    const completedRide = findRideTo(date);
+    if (completedRide) return onChange(completedRide);
+
+    const nextPickupAt = findPickupOn(date);
+    if (nextPickupAt === undefined) return;
+    const restartReason = isChoosingReturn ? getRestartReason(pickupAt, date) : undefined;
+    setPending({ pickupAt: nextPickupAt, restartReason });
+    onChange(null);
+  }
+
+  function selectPickupSlot(slot: number): void {
+    setPreferredTime(toHubTime(slot));
+    if (ride) onChange({ start: slot, end: ride.end });
+    else setPending({ pickupAt: slot });
+  }
+
+  function listSelectablePickups(): number[] {
+    if (pickupAt === undefined) return [];
+    const date = toHubDate(pickupAt);
+    return ride
+      ? listPickupSlotsForReturn(date, ride.end, constraints)
+      : listPickupSlots(date, constraints);
+  }
+
+  return {
+    pickupAt,
+    restartReason: pending?.restartReason,
+    pickupSlots: listSelectablePickups(),
+    returnSlots: ride ? listReturnSlots(toHubDate(ride.end), ride.start, unavailable) : [],
+    isDayEnabled: (date) => (findPickupOn(date) ?? findRideTo(date)) !== undefined,
+    selectDay,
+    selectPickupSlot,
+    selectReturnSlot: (slot) => onChange(ride && { start: ride.start, end: slot }),
+  };
+}

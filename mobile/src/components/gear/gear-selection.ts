@@ -1,0 +1,14 @@
+import { normalizeGear, type GearSelection } from '@zoji/core';
+
+export function getQuantity(gear: readonly GearSelection[], gearItemId: string): number {
+  return gear.find((line) => line.gearItemId === gearItemId)?.qty ?? 0;
+}
+
+export function replaceQuantity(
+  gear: readonly GearSelection[],
+  gearItemId: string,
+  qty: number,
+): GearSelection[] {
+  const otherLines = gear.filter((line) => line.gearItemId !== gearItemId);
+  return normalizeGear([...otherLines, { gearItemId, qty }]);
+}
