@@ -1,0 +1,48 @@
+import { getEffectiveStatus, isOverdue, toHubDate, type BookingStatus } from '@zoji/core';
+import type { Booking } from '@zoji/core/contract';
+
+import type { AwaitedPayment } from '@/services/awaited-payment';
+
+import { getOrderStatus } from './booking-payments';
+
+/** A status, narrowed by the time, the end reason and the payments. */
+export type BookingPhase =
+  | BookingStatus
+  | 'confirming'
+  | 'pickup_missed'
+  | 'overdue'
+  | 'cancelled_by_hub'
+  | 'no_show'
+  | 'late_payment';
+
+export function isPaymentAwaited(booking: Booking, payment: AwaitedPayment | null): boolean {
+  return (
+    payment?.bookingId === booking.id &&
+    booking.confirmedAt === null &&
+    getOrderStatus(booking, payment.orderId) === 'pending'
+  );
+}
+
+function getEndedPhase(booking: Booking, status: 'cancelled' | 'expired'): BookingPhase {
+  if (booking.endReason === 'hub') return 'cancelled_by_hub';
+  if (booking.endReason === 'no_show') return 'no_show';
+  const hasLatePayment = booking.payments.some(
+    (payment) => payment.refundReason === 'late_payment',
+  );
+  return hasLatePayment ? 'late_payment' : status;
+}
+
+export function getBookingPhase(
+  booking: Booking,
+  now: number,
+  awaitedPayment: AwaitedPayment | null,
+): BookingPhase {
+  // Only the server may expire a hold that was paid for: it can be confirmed while we are offline.
+  if (booking.status === 'held' && isPaymentAwaited(booking, awaitedPayment)) return 'confirming';
+
+  const status = getEffectiveStatus(booking, now);
+  if (status === 'cancelled' || status === 'expired') return getEndedPhase(booking, status);
+  if (isOverdue(booking, now)) return 'overdue';
+  const isPickupDayOver = toHubDate(now) > toHubDate(Date.parse(booking.pickupAt));
+  return status === 'confirmed' && isPickupDayOver ? 'pickup_missed' : status;
+}
