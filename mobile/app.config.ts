@@ -43,7 +43,7 @@ export function createAppConfig(mobileDirectory: string): ExpoConfig {
       [
         'expo-router',
         {
-          asyncRoutes: { web: 'production', default: false },
+          asyncRoutes: { web: true, default: false },
           sitemap: false,
         },
       ],

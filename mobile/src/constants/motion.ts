@@ -4,3 +4,5 @@ import { Platform } from 'react-native';
 export const USE_NATIVE_DRIVER = Platform.OS !== 'web';
 
 export const TRANSITION_DURATION_MS = 240;
+
+export const DOUBLE_TAP_INTERVAL_MS = 350;

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/motion';
 
 /** May return a promise, in which case the control stays locked until it settles. */
 export type PressHandler = () => unknown;

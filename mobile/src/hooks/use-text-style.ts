@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import {
   DEVANAGARI_LINE_HEIGHT_RATIO,
   fontFamilies,
@@ -6,6 +8,9 @@ import {
   type TextVariant,
 } from '@/constants/typography';
 import { useTranslation } from '@/context/language-context';
+
+// Without a fallback, a browser draws missing glyphs (₹) and still-loading text in a serif.
+const FONT_FALLBACK = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
 
 interface FontStyle {
   fontFamily: string;
@@ -19,7 +24,7 @@ export function useTextStyle(variant: TextVariant, weight?: FontWeight): FontSty
   const { fontSize, lineHeight, weight: defaultWeight } = textVariants[variant];
 
   return {
-    fontFamily: fontFamilies[language][weight ?? defaultWeight],
+    fontFamily: fontFamilies[language][weight ?? defaultWeight] + FONT_FALLBACK,
     fontSize,
     lineHeight:
       language === 'hi' ? Math.round(fontSize * DEVANAGARI_LINE_HEIGHT_RATIO) : lineHeight,

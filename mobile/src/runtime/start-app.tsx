@@ -7,14 +7,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { AppProviders, type AppOptions } from './app-providers';
-
-// The Babel preset inlines the import mode that `asyncRoutes` in app.config.ts selects.
-const routes = require.context(
-  '../app',
-  true,
-  /\.tsx$/,
-  process.env.EXPO_ROUTER_IMPORT_MODE as 'sync' | 'lazy',
-);
+import { routeContext } from './route-context';
 
 export function startApp(options: AppOptions): void {
   // RootNavigator hides the splash screen once preferences, fonts and the session are loaded.
@@ -23,7 +16,7 @@ export function startApp(options: AppOptions): void {
   function App(): ReactNode {
     return (
       <AppProviders {...options}>
-        <ExpoRoot context={routes} />
+        <ExpoRoot context={routeContext} />
       </AppProviders>
     );
   }

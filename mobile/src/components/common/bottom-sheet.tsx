@@ -16,6 +16,7 @@ import { useTranslation } from '@/context/language-context';
 import { useTheme } from '@/context/theme-context';
 import { useSheetMotion } from '@/hooks/use-sheet-motion';
 
+import { DoubleTapGuard } from './double-tap-guard';
 import { IconButton } from './icon-button';
 import { Row } from './row';
 import { SurfaceContext } from './surface';
@@ -119,6 +120,7 @@ function SheetPanel({
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </SurfaceContext>
       </Animated.View>
+      <DoubleTapGuard />
     </KeyboardAvoidingView>
   );
 }

@@ -2,7 +2,7 @@ import type { common as english } from '../en/common';
 
 export const common: typeof english = {
   tabs: {
-    browse: 'बाइक देखें',
+    browse: 'बाइक',
     bookings: 'मेरी बुकिंग',
     support: 'सहायता',
     account: 'खाता',
