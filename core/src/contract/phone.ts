@@ -10,7 +10,9 @@ const INDIAN_MOBILE = /^\+91[6-9]\d{9}$/;
 
 /** Converts a typed or pasted number to E.164. A number with no country code is Indian. */
 export function parsePhone(text: string): string | null {
-  const cleaned = normalizeDigits(text).replace(DIRECTION_MARKS, '').replace(/\s/g, '');
+  const cleaned = normalizeDigits(text)
+    .replace(DIRECTION_MARKS, '')
+    .replace(/[\s()]/g, '');
   const parsed = parsePhoneNumberFromString(cleaned, { defaultCountry: 'IN', extract: false });
   return parsed?.isValid() && !parsed.ext ? parsed.number : null;
 }
