@@ -26,5 +26,11 @@ export async function sendCode(
     },
     ['phone'],
   );
-  await callAdapter('smsSender.sendCode', () => smsSender.sendCode({ phone, code }));
+  try {
+    await callAdapter('smsSender.sendCode', () => smsSender.sendCode({ phone, code }));
+  } catch (error) {
+    // The hourly quota stays used, because a send that timed out may still have been delivered.
+    await limiters.codeResend.delete(phone);
+    throw error;
+  }
 }
