@@ -9,6 +9,8 @@ const WORLD_PIXELS_AT_ZOOM_0 = 256;
 const MIN_STRAIGHTNESS = 0.994;
 /** 50 pixels at zoom 17: no name fits on a shorter section. */
 const MIN_BASELINE_LENGTH = 50 / 2 ** 17;
+/** 100 pixels at zoom 14: a longer straight is split, to offer several label positions. */
+const MAX_BASELINE_LENGTH = 100 / 2 ** 14;
 
 type Anchor = Pick<MapLabel, 'latitude' | 'longitude' | 'baseline'>;
 
@@ -37,7 +39,11 @@ function listLineAnchors(line: Position[]): Anchor[] {
     const start = section?.end ?? position;
     const { length } = measureChord(start, position);
     const chordLength = measureChord(section?.start ?? position, position).length;
-    if (section && chordLength >= (section.length + length) * MIN_STRAIGHTNESS) {
+    if (
+      section &&
+      section.length < MAX_BASELINE_LENGTH &&
+      chordLength >= (section.length + length) * MIN_STRAIGHTNESS
+    ) {
       section.end = position;
       section.length += length;
     } else {

@@ -1,5 +1,6 @@
 .label {
   --halo: var(--urban);
+  --shift: 0px;
   position: absolute;
   width: max-content;
   font-size: 12px;
@@ -48,7 +49,7 @@
 .label-garden,
 .label-peak {
   max-width: 104px;
-  transform: translate(-50%, -5px);
+  transform: translate(calc(var(--shift) - 50%), -5px);
 }
 
 .label-garden,
@@ -68,6 +69,7 @@
   border: 2px solid var(--halo);
   border-radius: 50%;
   background: currentcolor;
+  transform: translateX(calc(-1 * var(--shift)));
 }
 
 .label-peak::before {

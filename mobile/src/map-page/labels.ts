@@ -6,6 +6,7 @@ import type { MapLabel } from './map-data';
 import { createMarker } from './markers';
 
 const LABEL_GAP_PIXELS = 2;
+const EDGE_MARGIN_PIXELS = 6;
 const REPEAT_DISTANCE_PIXELS = 200;
 const UNDER_PIN_DISTANCE_PIXELS = 8;
 
@@ -24,8 +25,22 @@ function hasOverlap(first: DOMRect, second: DOMRect): boolean {
   );
 }
 
-function isInViewport(box: DOMRect): boolean {
-  return box.left >= 0 && box.top >= 0 && box.right <= innerWidth && box.bottom <= innerHeight;
+function isTruncatedByViewport(box: DOMRect): boolean {
+  const isInside =
+    box.left >= 0 && box.top >= 0 && box.right <= innerWidth && box.bottom <= innerHeight;
+  return !isInside && hasOverlap(box, new DOMRect(0, 0, innerWidth, innerHeight));
+}
+
+/** Sets `--shift`, which moves the name of a visible symbol sideways into the viewport. */
+function shiftIntoViewport(element: HTMLElement): void {
+  const { left, right } = element.getBoundingClientRect();
+  const centre = (left + right) / 2;
+  if (centre < EDGE_MARGIN_PIXELS || centre > innerWidth - EDGE_MARGIN_PIXELS) return;
+  const leftOverflow = Math.max(0, EDGE_MARGIN_PIXELS - left);
+  const rightOverflow = Math.max(0, right + EDGE_MARGIN_PIXELS - innerWidth);
+  if (leftOverflow !== rightOverflow) {
+    element.style.setProperty('--shift', `${leftOverflow - rightOverflow}px`);
+  }
 }
 
 function getPixelDistance(map: LeafletMap, from: Coordinates, to: Coordinates): number {
@@ -50,17 +65,16 @@ function resolveCollisions(
   const occupiedBoxes = obstacles.map((element) => element.getBoundingClientRect());
   const visibleLabels: MapLabel[] = [];
   for (const { label, element } of candidates) {
+    shiftIntoViewport(element);
     const box = element.getBoundingClientRect();
     const isTooLong =
       element.offsetWidth > (label.baseline?.length ?? Infinity) * 2 ** map.getZoom();
-    // A map that cannot be panned would show a label at its edge permanently truncated.
-    const isTruncated = !map.dragging.enabled() && !isInViewport(box);
     const isRepeated = visibleLabels.some(
       (other) =>
         other.name === label.name && getPixelDistance(map, other, label) < REPEAT_DISTANCE_PIXELS,
     );
     const hasCollision = occupiedBoxes.some((occupiedBox) => hasOverlap(box, occupiedBox));
-    if (isTooLong || isTruncated || isRepeated || hasCollision) {
+    if (isTooLong || isTruncatedByViewport(box) || isRepeated || hasCollision) {
       element.style.visibility = 'hidden';
     } else {
       occupiedBoxes.push(box);

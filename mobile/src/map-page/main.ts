@@ -76,6 +76,6 @@ if (isInteractive) {
 }
 
 // Collision detection measures the labels, so their fonts must be decoded first.
-void document.fonts
-  .load('1em Outfit, Poppins')
-  .then(() => addLabels(map, labels, { language, pin, obstacles }));
+void Promise.allSettled([document.fonts.load('1em Outfit, Poppins')]).then(() =>
+  addLabels(map, labels, { language, pin, obstacles }),
+);
