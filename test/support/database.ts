@@ -7,10 +7,10 @@ function runMaintenanceQuery(sql: string) {
   return withClient(replaceDatabaseName(DATABASE_URL, 'postgres'), (client) => client.query(sql));
 }
 
-/** Creates an empty database with a random name on the server of DATABASE_URL. */
-export async function createTestDatabase() {
+/** Copies `template`, empty by default, to a randomly named database on DATABASE_URL's server. */
+export async function createTestDatabase(template = 'template1') {
   const name = `zoji_test_${randomUUID().replaceAll('-', '')}`;
-  await runMaintenanceQuery(`CREATE DATABASE ${name}`);
+  await runMaintenanceQuery(`CREATE DATABASE ${name} TEMPLATE ${template}`);
   // A zone far from the hub's exposes any query that depends on the database time zone.
   await runMaintenanceQuery(`ALTER DATABASE ${name} SET timezone = 'Pacific/Auckland'`);
   return {

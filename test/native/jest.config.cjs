@@ -1,0 +1,39 @@
+const path = require('node:path');
+
+const iosPreset = require('jest-expo/ios/jest-preset');
+const androidPreset = require('jest-expo/android/jest-preset');
+
+const ROOT_DIRECTORY = path.dirname(require.resolve('../../package.json'));
+const BABEL_CONFIG = require.resolve('../../mobile/babel.config.js');
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+
+function createProject({ watchPlugins, ...preset }) {
+  const [transformer, { caller }] = preset.transform[SOURCE_PATTERN];
+  return {
+    ...preset,
+    rootDir: ROOT_DIRECTORY,
+    roots: ['<rootDir>/test/native'],
+    transform: {
+      ...preset.transform,
+      [SOURCE_PATTERN]: [transformer, { caller, configFile: BABEL_CONFIG }],
+    },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/mobile/src/$1',
+      '^@assets/(.*)$': '<rootDir>/mobile/assets/$1',
+    },
+    setupFiles: [...preset.setupFiles, '<rootDir>/test/native/support/native-modules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/native/support/test-hooks.ts'],
+  };
+}
+
+module.exports = {
+  rootDir: ROOT_DIRECTORY,
+  globalSetup: '<rootDir>/test/native/support/global-setup.ts',
+  globalTeardown: '<rootDir>/test/native/support/global-teardown.ts',
+  // The first test of a run transforms the whole app.
+  testTimeout: 180_000,
+  // All tests share one server, and therefore one clock.
+  maxWorkers: 1,
+  projects: [iosPreset, androidPreset].map(createProject),
+};

@@ -1,0 +1,3 @@
+export default function tearDownServer() {
+  return globalThis.stopTestServer();
+}
