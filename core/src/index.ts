@@ -1,4 +1,5 @@
 export * from './calendar';
+export * from './counter';
 export * from './digits';
 export * from './eligibility';
 export * from './enums';
@@ -17,3 +18,4 @@ export * from './ride-suggestions';
 export * from './time-slots';
 export * from './trip';
 export * from './vehicle-availability';
+export * from './vehicle-papers';

@@ -2,6 +2,7 @@ import { authHandlers } from './auth/routes';
 import { availabilityHandlers } from './availability/routes';
 import { bookingHandlers } from './bookings/routes';
 import { catalogueHandlers } from './catalogue/routes';
+import { counterHandlers } from './counter/routes';
 import type { RouteHandlers } from './http/route-handlers';
 import { photoHandlers } from './photos/routes';
 import { settingsHandlers } from './settings/routes';
@@ -12,6 +13,7 @@ export const handlers: RouteHandlers = {
   ...availabilityHandlers,
   ...bookingHandlers,
   ...catalogueHandlers,
+  ...counterHandlers,
   ...photoHandlers,
   ...settingsHandlers,
 };

@@ -31,7 +31,7 @@ export const paymentSchema = z.object({
 });
 export type Payment = z.infer<typeof paymentSchema>;
 
-const counterMethodSchema = z.enum(COUNTER_METHODS);
+export const counterMethodSchema = z.enum(COUNTER_METHODS);
 
 /** Created at pickup. The fields from `returnedBy` on keep their defaults until the return. */
 export const counterRecordSchema = z.object({

@@ -3,6 +3,7 @@ export * from './availability';
 export * from './booking-model';
 export * from './bookings';
 export * from './catalogue';
+export * from './counter';
 export * from './errors';
 export * from './field-errors';
 export * from './fields';

@@ -4,6 +4,7 @@ import { authRoutes } from './auth';
 import { availabilityRoutes } from './availability';
 import { bookingRoutes } from './bookings';
 import { catalogueRoutes } from './catalogue';
+import { counterRoutes } from './counter';
 import { photoRoutes } from './photos';
 import { quoteRoutes } from './quotes';
 import { settingsRoutes } from './settings';
@@ -14,6 +15,7 @@ export const routes = {
   ...availabilityRoutes,
   ...bookingRoutes,
   ...catalogueRoutes,
+  ...counterRoutes,
   ...photoRoutes,
   ...quoteRoutes,
   ...settingsRoutes,

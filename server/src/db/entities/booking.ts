@@ -46,6 +46,11 @@ export const PLANNED_PERIOD_SQL = 'tstzrange("occupiedFrom", "bufferEndsAt")';
 @Index('booking_user_idx', ['userId', 'sequence'])
 @Index('booking_user_created_idx', ['userId', 'createdAt'])
 @Index('booking_user_live_idx', ['userId', 'pickupAt', 'sequence'], { where: LIVE_STATUS_SQL })
+@Index('booking_pickup_idx', ['pickupAt'], { where: '"confirmedAt" IS NOT NULL' })
+@Index('booking_live_pickup_idx', ['pickupAt'], { where: `status IN ('confirmed', 'picked_up')` })
+@Index('booking_phone_idx', ['renterPhone', 'pickupAt'], { where: '"confirmedAt" IS NOT NULL' })
+// A trigram index, defined in its migration because TypeORM cannot express operator classes.
+@Index('booking_search_idx', { synchronize: false })
 @Check('booking_status_check', buildEnumCheck('status', BOOKING_STATUSES))
 @Check('booking_end_reason_check', buildEnumCheck('endReason', END_REASONS))
 @Check('booking_dates_check', '"pickupAt" < "returnAt"')

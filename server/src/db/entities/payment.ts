@@ -18,6 +18,9 @@ import { UserEntity } from './user';
 @ForeignKey(() => PaymentEntity, ['sourcePaymentId'], ['id'], { name: 'payment_source_fkey' })
 @ForeignKey(() => UserEntity, ['recordedById'], ['id'], { name: 'payment_recorded_by_fkey' })
 @Index('payment_booking_idx', ['bookingId'])
+@Index('payment_pending_refund_idx', ['sequence'], {
+  where: `kind = 'refund' AND status = 'pending'`,
+})
 @Index('payment_order_idx', ['providerOrderId'], { unique: true, where: `kind = 'advance'` })
 @Index('payment_one_applied_idx', ['bookingId'], { unique: true, where: '"isApplied"' })
 @Index('payment_next_attempt_idx', ['nextAttemptAt'], { where: '"nextAttemptAt" IS NOT NULL' })
