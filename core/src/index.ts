@@ -11,6 +11,7 @@ export * from './money';
 export * from './occupancy';
 export * from './opening-hours';
 export * from './period';
+export * from './price-trip';
 export * from './pricing';
 export * from './refund';
 export * from './ride-dates';

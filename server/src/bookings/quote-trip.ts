@@ -1,15 +1,4 @@
-import {
-  calculateLineTotal,
-  calculatePrice,
-  CANCELLATION_TERMS,
-  countRentalDays,
-  findDateError,
-  getRidePeriod,
-  MAX_AMOUNT,
-  type Period,
-  toIsoString,
-  type Trip,
-} from '@zoji/core';
+import { findDateError, getRidePeriod, MAX_AMOUNT, priceTrip, type Trip } from '@zoji/core';
 import type { Quote, User } from '@zoji/core/contract';
 import type { EntityManager } from 'typeorm';
 
@@ -25,33 +14,6 @@ import {
   selectTripResources,
   type TripResources,
 } from './trip-resources';
-
-function priceTrip({ vehicle, gear }: TripResources, ride: Period, gstRatePercent: number): Quote {
-  const days = countRentalDays(ride);
-  const lines = gear
-    .map(({ gearItemId, qty, item: { name, icon, dayRate } }) => {
-      return {
-        gearItemId,
-        name,
-        icon,
-        dayRate,
-        qty,
-        lineTotal: calculateLineTotal({ dayRate, qty }, days),
-      };
-    })
-    .sort((first, second) => first.name.localeCompare(second.name));
-  return {
-    vehicleId: vehicle.id,
-    pickupAt: toIsoString(ride.start),
-    returnAt: toIsoString(ride.end),
-    gear: lines,
-    dayRate: vehicle.dayRate,
-    weekRate: vehicle.weekRate,
-    gstRatePercent,
-    ...CANCELLATION_TERMS,
-    ...calculatePrice({ days, vehicle, gear: lines, gstRatePercent }),
-  };
-}
 
 export function assertTotalWithinLimit(total: number): void {
   if (total > MAX_AMOUNT) {
