@@ -6,6 +6,7 @@ export const auth = {
     label: 'Mobile number',
     hint: 'An Indian mobile number, 10 digits',
     submit: 'Send code',
+    haveCode: 'I already have a code',
     travelTip:
       'Sign in before you travel. Prepaid SIMs from other states may not work in Kashmir, but your pass opens without signal.',
   },
@@ -16,13 +17,13 @@ export const auth = {
     changeNumber: 'Change number',
     resendIn: 'Send again in %{time}',
     resend: 'Send again',
-    resent: 'We sent a new code. The earlier one no longer works.',
   },
   profile: {
     title: 'Nice to meet you',
     subtitle: 'Enter these as they are on your driving licence. The hub compares them at pickup.',
     name: 'Full name',
     dateOfBirth: 'Date of birth',
+    futureDate: 'This date is in the future',
     privacy: 'Nothing is uploaded or scanned. You show the originals at the hub.',
   },
 };

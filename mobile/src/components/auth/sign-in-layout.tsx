@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen } from '@/components/common/screen';
+import { StackHeader } from '@/components/common/stack-header';
+import { Text } from '@/components/common/text';
+import { spacing } from '@/constants/spacing';
+
+import { SavedQuoteCard } from './saved-quote-card';
+import type { SignInFlow } from './use-sign-in-flow';
+
+export interface SignInStepProps {
+  flow: SignInFlow;
+  isForQuote: boolean;
+}
+
+interface SignInLayoutProps {
+  title: string;
+  subtitle: string;
+  isForQuote: boolean;
+  footer: ReactNode;
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+export function SignInLayout({
+  title,
+  subtitle,
+  isForQuote,
+  footer,
+  onBack,
+  children,
+}: SignInLayoutProps): ReactNode {
+  return (
+    <Screen header={<StackHeader onBack={onBack} />} footer={footer}>
+      {isForQuote && <SavedQuoteCard />}
+      <View style={styles.titles}>
+        <Text variant="display" role="heading">
+          {title}
+        </Text>
+        <Text color="textSoft">{subtitle}</Text>
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { gap: spacing.xs, paddingVertical: spacing.sm },
+});
