@@ -1,3 +1,6 @@
 import { startApp } from '@/runtime/start-app';
 
-startApp({});
+import { StandInOverlay } from './mobile/stand-in-overlay';
+import { testPaymentGateway } from './mobile/test-payment-gateway';
+
+startApp({ paymentGateway: testPaymentGateway, Overlay: StandInOverlay });

@@ -1,6 +1,6 @@
 import { isIPv6 } from 'node:net';
 
-import { toIsoString } from '@zoji/core';
+import { MINUTE_MS, toIsoString } from '@zoji/core';
 import { indianMobileSchema, instantSchema } from '@zoji/core/contract';
 import { createNotFoundError } from '@zoji/server/http/api-error';
 import { parseRequestPart } from '@zoji/server/http/validation';
@@ -16,6 +16,8 @@ const clockBodySchema = z.object({ now: instantSchema.nullable() });
 const paymentBodySchema = z.object({
   status: z.enum(['paid', 'failed']),
   notify: z.boolean().default(true),
+  /** Applies the change after the response, so that it also happens if the app is closed. */
+  delayMs: z.int().min(1).max(MINUTE_MS).optional(),
 });
 
 export interface StandIns {
@@ -58,9 +60,16 @@ export function createControlRouter({ clock, smsSender, paymentProvider }: Stand
 
   router.post('/dev/payments/:orderId', async (request, response) => {
     const { orderId } = request.params;
-    const { status, notify } = parseRequestPart('body', paymentBodySchema, request.body);
-    await paymentProvider.setOrderStatus(orderId, status);
-    if (notify) await paymentProvider.sendNotification(orderId, getOwnUrl(request));
+    const { status, notify, delayMs } = parseRequestPart('body', paymentBodySchema, request.body);
+    const apiUrl = getOwnUrl(request);
+
+    async function settleOrder(): Promise<void> {
+      await paymentProvider.setOrderStatus(orderId, status);
+      if (notify) await paymentProvider.sendNotification(orderId, apiUrl);
+    }
+
+    if (delayMs) setTimeout(() => void settleOrder().catch(console.error), delayMs).unref();
+    else await settleOrder();
     response.json(await loadOrder(orderId));
   });
 
