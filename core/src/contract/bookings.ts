@@ -53,7 +53,11 @@ export const bookingRoutes = {
     summary: 'Cancel a hold or a confirmed booking',
     access: 'user',
     params: idParamsSchema,
-    body: z.object({ expectedRefund: amountSchema.optional() }),
+    body: z.object({
+      expectedRefund: amountSchema.optional(),
+      /** Keeps the release of a hold from cancelling a booking that was paid in the meantime. */
+      expectedStatus: z.literal('held').optional(),
+    }),
     reply: bookingSchema,
   },
   'POST /payments/notify': {

@@ -1,11 +1,13 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { isSameTrip } from '@zoji/core';
 import type { Booking, Quote } from '@zoji/core/contract';
+import { useEffect } from 'react';
 
 import { storeBooking, useMyBookings } from '@/api-client/bookings';
 import { useApi } from '@/api-client/provider';
 import { payAdvance, type CheckoutResult } from '@/services/pay-advance';
 import { usePaymentGateway, type PaymentGateway } from '@/services/payment-gateway';
+import { openNewBooking } from '@/utils/booking-navigation';
 
 /** Both functions reject with an `ApiError` if the hold or the order is refused. */
 interface Checkout {
@@ -26,7 +28,7 @@ export function useCheckout(): Checkout {
   const gateway = usePaymentGateway();
   const upcomingBookings = useMyBookings('upcoming').data;
 
-  /** A failed order can still turn paid, after which the trip would clash with its own booking. */
+  /** Without this check, a trip whose earlier order was paid would clash with its own booking. */
   async function findConfirmedBooking(quote: Quote): Promise<Booking | undefined> {
     const previous = upcomingBookings?.find((booking) => isSameTrip(booking, quote));
     if (!previous) return undefined;
@@ -64,6 +66,16 @@ export function useCheckout(): Checkout {
 
   const bookMutation = useMutation({ mutationFn: bookTrip });
   const payMutation = useMutation({ mutationFn: payHold });
+
+  // A payment reported as failed can turn paid while the renter is still looking at the quote.
+  const failedHoldId = bookMutation.data?.outcome === 'failed' && bookMutation.data.booking.id;
+  const recoveredBookingId = upcomingBookings?.find(
+    ({ id, status }) => id === failedHoldId && status === 'confirmed',
+  )?.id;
+  useEffect(() => {
+    if (recoveredBookingId) openNewBooking(recoveredBookingId);
+  }, [recoveredBookingId]);
+
   return {
     book: bookMutation.mutateAsync,
     payHold: payMutation.mutateAsync,

@@ -1,5 +1,5 @@
 import { type BookingStatus, getRefundTier, type RefundInput } from '@zoji/core';
-import type { Booking, CancelPreview, User } from '@zoji/core/contract';
+import type { Booking, CancelPreview, RouteBody, User } from '@zoji/core/contract';
 
 import type { ServerContext } from '../context';
 import { BookingEntity } from '../db/entities/booking';
@@ -58,10 +58,11 @@ export async function cancelBooking(
   context: ServerContext,
   user: User,
   bookingId: string,
-  expectedRefund?: number,
+  { expectedRefund, expectedStatus }: RouteBody<'POST /bookings/:id/cancel'> = {},
 ): Promise<Booking> {
   await withBookingLocks(context, bookingId, async (scope) => {
     assertOwner(scope.booking, user);
+    if (expectedStatus) assertStatus(scope.booking, [expectedStatus]);
     const preview = calculateCancelPreview(scope.booking, scope.now);
     if (expectedRefund !== undefined && expectedRefund !== preview.refund) {
       throw new ApiError(

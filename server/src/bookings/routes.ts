@@ -16,7 +16,7 @@ export const bookingHandlers = {
   'GET /bookings/:id/cancel-preview': (context, { user, params }) =>
     previewCancellation(context, user, params.id),
   'POST /bookings/:id/cancel': (context, { user, params, body }) =>
-    cancelBooking(context, user, params.id, body.expectedRefund),
+    cancelBooking(context, user, params.id, body),
   'POST /payments/notify': (context, { body, request }) =>
     handleNotification(context, body, request.headers),
 } satisfies Partial<RouteHandlers>;

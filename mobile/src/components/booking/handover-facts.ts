@@ -2,6 +2,7 @@ import { formatRupees, type CounterMethod } from '@zoji/core';
 import type { CounterRecord } from '@zoji/core/contract';
 
 import type { Translate } from '@/locales';
+import { formatGearQuantity } from '@/utils/booking-text';
 
 /** `value` is null or empty when staff did not record it. */
 export interface HandoverFact {
@@ -55,7 +56,7 @@ export function listReturnFacts(record: CounterRecord, t: Translate): HandoverFa
     },
     {
       label: t('bookings.handover.missingGear'),
-      value: record.missingGear.map(({ name, qty }) => `${name} × ${qty}`).join(', '),
+      value: record.missingGear.map(formatGearQuantity).join(', '),
     },
     {
       label: t('bookings.handover.depositKept'),

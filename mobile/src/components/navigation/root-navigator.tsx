@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
 
 import { useTheme } from '@/context/theme-context';
+import { BookingSync } from '@/runtime/booking-sync';
 
 import { AppStack } from './app-stack';
 
@@ -33,6 +34,7 @@ export function RootNavigator(): ReactNode {
     <ThemeProvider value={navigationTheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <AppStack />
+      <BookingSync />
     </ThemeProvider>
   );
 }

@@ -26,6 +26,10 @@ export const bookings = {
     latePayment: 'Paid too late',
   },
   title: 'Your booking',
+  notFound: {
+    title: 'No such booking',
+    message: 'It may have been made with a different mobile number.',
+  },
   headline: {
     held: 'Pay to confirm',
     confirming: 'Confirming payment…',
@@ -57,8 +61,9 @@ export const bookings = {
       'We can’t check without a connection. If the payment went through, your booking is confirmed and the hub can find it by its code, %{code}.',
     pickupMissed: 'If you haven’t collected the bike yet, contact the hub before it is released.',
     overdue: 'Another rider may be waiting for this bike. Tell the hub when you’ll be back.',
+    returned: 'Thank you for riding with Zoji. Everything was settled at the counter.',
     cancelled: 'You cancelled this booking.',
-    cancelledUnpaid: 'You released this hold before paying. Nothing was charged.',
+    cancelledUnpaid: 'You released this hold. Any payment that still arrives is refunded in full.',
     cancelledNoRefund:
       'You cancelled less than %{hours} hours before pickup, so no refund was due.',
     cancelledByHub: 'We’re sorry. The hub had to cancel, so anything you paid comes back in full.',
@@ -72,6 +77,7 @@ export const bookings = {
       'Your payment reached us after the hold had ended, and this booking could no longer be confirmed. You get all of it back.',
   },
   hubNote: 'Note from the hub',
+  settlement: { paid: '%{amount} paid', refund: '%{amount} refund', none: 'Nothing paid' },
   refund: {
     sent: 'Refunded',
     pending: 'Being refunded',
@@ -84,7 +90,7 @@ export const bookings = {
     showAtReturn: 'Show this when you return. It works without signal.',
     offline: 'Offline — this is your saved pass',
     bookAgain: 'Book again',
-    priceTitle: 'Price',
+    advance: 'Advance',
   },
   bring: {
     title: 'Bring to the hub',
@@ -99,7 +105,7 @@ export const bookings = {
     title: 'At return',
     extension: 'Extension to pay',
     deposit: 'Deposit to get back',
-    hint: 'Bring the bike and all gear back by %{time}.',
+    hint: 'Settled at the counter, once the bike and all gear are checked in.',
   },
   share: {
     heading: 'My Zoji ride: %{model} (%{plate})',
@@ -107,6 +113,7 @@ export const bookings = {
     return: 'Return: %{time}',
     gear: 'Gear: %{gear}',
     hub: 'Hub: %{hub}',
+    copied: 'Trip details copied',
   },
   handover: {
     title: 'Handover record',

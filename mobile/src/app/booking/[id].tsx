@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { BookingScreen } from '@/components/pass/booking-screen';
+
+export default function BookingRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <BookingScreen id={id} />;
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/common/button';
+import { EmptyState } from '@/components/common/empty-state';
+import { QueryState } from '@/components/common/query-view';
+import { Screen } from '@/components/common/screen';
+import { Skeleton } from '@/components/common/skeleton';
+import { StackHeader } from '@/components/common/stack-header';
+import { useTranslation } from '@/context/language-context';
+import { useSession } from '@/context/session-context';
+import { useOpenSignIn } from '@/hooks/use-open-sign-in';
+import { usePolledBooking } from '@/hooks/use-polled-booking';
+
+import { BookingPass } from './booking-pass';
+
+const SKELETON = (
+  <>
+    <Skeleton height={480} radius="card" />
+    <Skeleton height={160} radius="card" />
+  </>
+);
+
+function MissingBooking({ query }: { query: ReturnType<typeof usePolledBooking> }): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const openSignIn = useOpenSignIn();
+
+  if (!user) {
+    return (
+      <EmptyState
+        icon="ticket-confirmation-outline"
+        title={t('bookings.guest.passTitle')}
+        message={t('bookings.guest.passMessage')}
+      >
+        <Button title={t('common.signIn')} onPress={openSignIn} />
+      </EmptyState>
+    );
+  }
+  if (query.error?.code === 'not_found' || query.error?.code === 'invalid_request') {
+    return (
+      <EmptyState
+        icon="ticket-outline"
+        title={t('bookings.notFound.title')}
+        message={t('bookings.notFound.message')}
+      />
+    );
+  }
+  return <QueryState query={query} skeleton={SKELETON} />;
+}
+
+export function BookingScreen({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = usePolledBooking(id);
+
+  if (query.data) return <BookingPass booking={query.data} onRefresh={query.refetch} />;
+  return (
+    <Screen header={<StackHeader title={t('bookings.title')} />}>
+      <MissingBooking query={query} />
+    </Screen>
+  );
+}
