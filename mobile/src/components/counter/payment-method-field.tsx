@@ -1,0 +1,30 @@
+import { COUNTER_METHODS, type CounterMethod } from '@zoji/core';
+import type { ReactNode } from 'react';
+
+import { ChoiceChips } from '@/components/common/choice-chips';
+import type { IconName } from '@/components/common/icon';
+import { useTranslation } from '@/context/language-context';
+
+const METHOD_ICONS: Record<CounterMethod, IconName> = {
+  cash: 'cash',
+  upi: 'cellphone',
+  card: 'credit-card-outline',
+};
+
+interface PaymentMethodFieldProps {
+  label: string;
+  hideLabel?: boolean;
+  value: CounterMethod | null | undefined;
+  onChange: (method: CounterMethod) => void;
+  error?: string;
+}
+
+export function PaymentMethodField(props: PaymentMethodFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const options = COUNTER_METHODS.map((method) => ({
+    value: method,
+    label: t(`common.paymentMethod.${method}`),
+    icon: METHOD_ICONS[method],
+  }));
+  return <ChoiceChips options={options} {...props} />;
+}
