@@ -3,7 +3,7 @@ import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { enUS } from 'date-fns/locale/en-US';
 import { hi } from 'date-fns/locale/hi';
 
-import { createTranslator, type Language } from '@/locales';
+import { createTranslator, type Language } from '../locales';
 
 import { formatCountdown, formatDuration } from './format-duration';
 

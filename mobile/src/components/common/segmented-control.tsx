@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radius, sizes, spacing } from '@/constants/spacing';
 import { useTheme } from '@/context/theme-context';
@@ -7,6 +7,9 @@ import { useTheme } from '@/context/theme-context';
 import { useFillColor } from './surface';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+/** Scaled with the text size, so that segments wrap onto a new line before a word breaks. */
+const MIN_SEGMENT_WIDTH = 68;
 
 interface SegmentedControlProps<Value extends string> {
   /** The group's accessible name. */
@@ -24,6 +27,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
   const backgroundColor = useFillColor();
+  const flexBasis = MIN_SEGMENT_WIDTH * useWindowDimensions().fontScale;
 
   return (
     <View role="tablist" aria-label={label} style={[styles.track, { backgroundColor }]}>
@@ -35,7 +39,7 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.text }]}
+            style={[styles.segment, { flexBasis }, isSelected && { backgroundColor: colors.text }]}
           >
             <Text
               variant="label"
@@ -63,7 +67,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.pill,
   },
 });

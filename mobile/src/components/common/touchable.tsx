@@ -11,12 +11,13 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNo
   return (
     <Pressable
       role="button"
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.control, style, pressed && styles.pressed]}
       {...pressableProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  control: { userSelect: 'none' },
   pressed: { opacity: 0.65 },
 });
