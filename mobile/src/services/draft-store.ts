@@ -87,6 +87,11 @@ export function restoreDraft(trip: Trip): void {
   setDraftGear(trip.gear);
 }
 
+/** Keeps the dates that Browse is filtered by. */
+export function discardDraftTrip(): void {
+  useDraft.setState(({ ride }) => ({ ...EMPTY_DRAFT, ride }));
+}
+
 export function clearDraft(): void {
   useDraft.setState(EMPTY_DRAFT);
 }

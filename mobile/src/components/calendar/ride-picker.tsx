@@ -32,6 +32,7 @@ interface RidePickerProps {
   leadMs?: number;
   /** Every day selected is then a return, for extending a ride that has started. */
   isPickupFixed?: boolean;
+  minReturnAt?: number;
 }
 
 /** Offers only the days and times that the server accepts, by the server's clock. */
@@ -41,11 +42,12 @@ export function RidePicker({
   unavailable,
   leadMs,
   isPickupFixed = false,
+  minReturnAt = 0,
 }: RidePickerProps): ReactNode {
   const { t } = useTranslation();
   const now = useServerNow(CLOCK_INTERVAL_MS);
   const constraints = { unavailable: unavailable ?? [], now, leadMs };
-  const selection = useRideSelection({ ride, onChange, constraints, isPickupFixed });
+  const selection = useRideSelection({ ride, onChange, constraints, isPickupFixed, minReturnAt });
   const { pickupAt, restartReason } = selection;
   const hasPickup = pickupAt !== undefined;
   const today = toHubDate(now);

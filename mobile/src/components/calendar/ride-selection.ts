@@ -5,7 +5,6 @@ import {
   HUB_HOURS,
   isRideAvailable,
   listPickupSlots,
-  listReturnSlots,
   toHubDate,
   toHubTime,
   toInstant,
@@ -44,17 +43,17 @@ export function findPickup(
 }
 
 /**
- * The valid ride from `pickupAt` to `returnDate`. It prefers a return at the pickup's time of day,
+ * The ride from `pickupAt` to one of `returnSlots`. It prefers the pickup's time of day,
  * which bills whole days, or at closing time for a same-day ride.
  */
 export function findRide(
   pickupAt: number,
   returnDate: string,
-  unavailable: readonly Period[],
+  returnSlots: readonly number[],
 ): Period | undefined {
   const isSameDay = returnDate === toHubDate(pickupAt);
   const target = toInstant(returnDate, isSameDay ? HUB_HOURS.closesAt : toHubTime(pickupAt));
-  const end = findNearestSlot(listReturnSlots(returnDate, pickupAt, unavailable), target);
+  const end = findNearestSlot(returnSlots, target);
   return end === undefined ? undefined : { start: pickupAt, end };
 }
 

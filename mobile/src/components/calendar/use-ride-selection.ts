@@ -21,6 +21,7 @@ interface RideSelectionOptions {
   onChange: (ride: Period | null) => void;
   constraints: SlotConstraints;
   isPickupFixed: boolean;
+  minReturnAt: number;
 }
 
 interface RideSelection {
@@ -40,21 +41,23 @@ export function useRideSelection({
   onChange,
   constraints,
   isPickupFixed,
+  minReturnAt,
 }: RideSelectionOptions): RideSelection {
   const [pending, setPending] = useState<{ pickupAt: number; restartReason?: RestartReason }>();
-  const [preferredTime, setPreferredTime] = useState<string>();
+  const [preferredTime, setPreferredTime] = useState(ride ? toHubTime(ride.start) : undefined);
   const [previousStart, setPreviousStart] = useState(ride?.start);
   if (ride?.start !== previousStart) {
     setPreviousStart(ride?.start);
     if (ride) setPending(undefined);
   }
 
-  const { unavailable } = constraints;
   const pickupAt = ride?.start ?? pending?.pickupAt;
   const isChoosingReturn = pickupAt !== undefined && (isPickupFixed || !ride);
 
+  const listSelectableReturns = (date: string, start: number): number[] =>
+    listReturnSlots(date, start, constraints.unavailable).filter((slot) => slot >= minReturnAt);
   const findRideTo = (date: string): Period | undefined =>
-    isChoosingReturn ? findRide(pickupAt, date, unavailable) : undefined;
+    isChoosingReturn ? findRide(pickupAt, date, listSelectableReturns(date, pickupAt)) : undefined;
   const findPickupOn = (date: string): number | undefined =>
     isPickupFixed ? undefined : findPickup(date, constraints, preferredTime);
 
@@ -87,7 +90,7 @@ export function useRideSelection({
     pickupAt,
     restartReason: pending?.restartReason,
     pickupSlots: listSelectablePickups(),
-    returnSlots: ride ? listReturnSlots(toHubDate(ride.end), ride.start, unavailable) : [],
+    returnSlots: ride ? listSelectableReturns(toHubDate(ride.end), ride.start) : [],
     isDayEnabled: (date) => (findPickupOn(date) ?? findRideTo(date)) !== undefined,
     selectDay,
     selectPickupSlot,

@@ -12,3 +12,14 @@ export function replaceQuantity(
   const otherLines = gear.filter((line) => line.gearItemId !== gearItemId);
   return normalizeGear([...otherLines, { gearItemId, qty }]);
 }
+
+/** Lowers each quantity to the limit that `getAvailable` returns for its item. */
+export function limitQuantities(
+  gear: readonly GearSelection[],
+  getAvailable: (gearItemId: string) => number,
+): GearSelection[] {
+  return gear.map(({ gearItemId, qty }) => ({
+    gearItemId,
+    qty: Math.min(qty, getAvailable(gearItemId)),
+  }));
+}

@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
 
+import { useDraftCleanup } from '@/components/draft/use-draft-cleanup';
 import { useTheme } from '@/context/theme-context';
 import { BookingSync } from '@/runtime/booking-sync';
 
@@ -25,6 +26,8 @@ export function RootNavigator(): ReactNode {
     }),
     [colors, scheme],
   );
+
+  useDraftCleanup();
 
   useEffect(() => {
     hideSplashScreen();

@@ -1,4 +1,4 @@
-import { formatRupees, splitRentalDays } from '@zoji/core';
+import { calculateRental, formatRupees, splitRentalDays } from '@zoji/core';
 import type { Quote } from '@zoji/core/contract';
 import type { ReactNode } from 'react';
 
@@ -12,6 +12,10 @@ import type { Translate } from '@/locales';
 
 /** For example "1 week × ₹8,000 + 2 days × ₹1,500". */
 function formatRentalTerms(quote: Quote, t: Translate): string {
+  // A ride that was extended after pickup can keep a higher rental than its rates give.
+  if (quote.rental !== calculateRental(quote.days, quote)) {
+    return t('common.days', { count: quote.days });
+  }
   const { weekCount, dayCount } = splitRentalDays(quote.days, quote);
   const terms = [
     weekCount > 0 && `${t('common.weeks', { count: weekCount })} × ${formatRupees(quote.weekRate)}`,

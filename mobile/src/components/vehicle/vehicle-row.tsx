@@ -10,16 +10,22 @@ import { VehiclePhoto } from './vehicle-photo';
 
 interface VehicleRowProps {
   vehicle: Pick<Vehicle, 'model' | 'type' | 'photos'>;
+  /** Defaults to the model. */
+  title?: string;
   subtitle?: string;
   value?: string;
   trailing?: ReactNode;
   onPress?: PressHandler;
 }
 
-export function VehicleRow({ vehicle, ...rowProps }: VehicleRowProps): ReactNode {
+export function VehicleRow({
+  vehicle,
+  title = vehicle.model,
+  ...rowProps
+}: VehicleRowProps): ReactNode {
   return (
     <ListRow
-      title={vehicle.model}
+      title={title}
       leading={<VehiclePhoto vehicle={vehicle} size="thumb" style={styles.thumbnail} />}
       {...rowProps}
     />

@@ -1,10 +1,11 @@
 export const browse = {
   title: 'Ride Kashmir',
   hubLine: '%{name} · open %{hours}',
+  tagline: 'Bikes, scooters and gear',
   dates: {
     prompt: 'When do you ride?',
     hint: 'Add dates to see what is free',
-    times: 'Pickup %{pickup} · Return %{return}',
+    times: '%{duration} · %{pickup} to %{return}',
     sheetTitle: 'Your dates',
     apply: 'Show free bikes',
     clear: 'Clear dates',
@@ -12,10 +13,11 @@ export const browse = {
   typeFilter: 'Type of bike',
   allTypes: 'All',
   free: 'Free for your dates',
+  checking: 'Checking your dates',
   tripTotal: 'for %{duration}, with GST',
   unchecked: 'We couldn’t check your dates, so this is every bike, free or not.',
   notice: 'From the hub · %{dates}',
-  savedQuote: { title: 'Your saved quote', resume: 'Resume your quote', discard: 'Discard quote' },
+  savedQuote: { resume: 'Resume your quote', discard: 'Discard quote' },
   emptyFleet: {
     title: 'No bikes here yet',
     message: 'The hub is still setting up its fleet. Check back soon.',
@@ -31,8 +33,6 @@ export const browse = {
     title: 'Every bike is taken for %{dates}',
     message: 'Try other dates, or open a bike to see its nearest free days.',
     changeDates: 'Change dates',
-    fleetTitle: 'Free on other days',
+    showAll: 'See every bike',
   },
-  takenTitle: 'Taken for your dates',
-  seeFreeDates: 'See its nearest free dates',
 };

@@ -1,5 +1,6 @@
 export const quote = {
   title: 'Your quote',
+  subtitle: 'Every charge, before you pay',
   price: {
     rental: 'Rental',
     gst: 'GST %{percent}%',
@@ -20,7 +21,6 @@ export const quote = {
     pickupSoon: 'Pickup is less than %{hours} hours away.',
   },
   changeDates: 'Change dates',
-  changeGear: 'Change gear',
   bring: {
     title: 'Bring to the hub',
     documents: 'Your original licence and photo ID',
@@ -37,7 +37,7 @@ export const quote = {
     photoId: 'I will bring a government photo ID',
     photoIdTypes: 'National ID card, passport or voter ID',
     age: 'I am 18 or over',
-    incomplete: 'Tick all three to book',
+    required: 'Tick this to book',
   },
   book: 'Book',
   payNow: 'to pay now',
@@ -47,10 +47,13 @@ export const quote = {
   callNote: 'Nothing is held until the hub confirms. Call %{phone}.',
   visitHub: 'Visit the hub to book. Nothing is held until then.',
   offline: 'You’re offline. Connect to book; your quote is saved.',
+  unchecked: 'We couldn’t check this price just now. It is checked again when you book.',
+  replacesHold: 'Booking this releases your hold on the %{model}.',
+  booked: { message: 'You have booked this trip.', action: 'View booking' },
   refusal: {
     seeAlternatives: 'See what is free',
     chooseDates: 'Choose new dates',
-    gearShortage: 'Not enough free: %{names}.',
+    gearTitle: 'Some gear was just taken',
     age: 'Age is counted on the pickup date. If your date of birth is wrong, ask the hub.',
     contactSupport: 'Contact support',
     newPrice: 'The total is now %{total}, with a deposit of %{deposit}. Nothing was charged.',

@@ -3,10 +3,11 @@ import type { browse as english } from '../en/browse';
 export const browse: typeof english = {
   title: 'कश्मीर की सवारी',
   hubLine: '%{name} · %{hours} खुला',
+  tagline: 'बाइक, स्कूटर और सामान',
   dates: {
     prompt: 'सवारी कब करनी है?',
     hint: 'खाली बाइक देखने के लिए तारीखें चुनें',
-    times: 'पिकअप %{pickup} · वापसी %{return}',
+    times: '%{duration} · %{pickup} से %{return}',
     sheetTitle: 'आपकी तारीखें',
     apply: 'खाली बाइक दिखाएँ',
     clear: 'तारीखें हटाएँ',
@@ -14,10 +15,11 @@ export const browse: typeof english = {
   typeFilter: 'बाइक का प्रकार',
   allTypes: 'सभी',
   free: 'आपकी तारीखों में खाली',
+  checking: 'तारीखें जाँची जा रही हैं',
   tripTotal: '%{duration} के लिए, GST सहित',
   unchecked: 'आपकी तारीखों की जाँच नहीं हो सकी, इसलिए सभी बाइक दिख रही हैं, खाली हों या नहीं।',
   notice: 'हब की सूचना · %{dates}',
-  savedQuote: { title: 'आपका सेव किया कोटेशन', resume: 'कोटेशन जारी रखें', discard: 'कोटेशन हटाएँ' },
+  savedQuote: { resume: 'कोटेशन जारी रखें', discard: 'कोटेशन हटाएँ' },
   emptyFleet: {
     title: 'अभी कोई बाइक नहीं',
     message: 'हब अपनी बाइकें जोड़ रहा है। कुछ समय बाद देखें।',
@@ -33,8 +35,6 @@ export const browse: typeof english = {
     title: '%{dates} में कोई बाइक खाली नहीं',
     message: 'दूसरी तारीखें चुनें, या किसी बाइक को खोलकर उसके नज़दीकी खाली दिन देखें।',
     changeDates: 'तारीखें बदलें',
-    fleetTitle: 'दूसरे दिनों में खाली',
+    showAll: 'सभी बाइक देखें',
   },
-  takenTitle: 'आपकी तारीखों में खाली नहीं',
-  seeFreeDates: 'नज़दीकी खाली तारीखें देखें',
 };

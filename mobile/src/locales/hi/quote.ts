@@ -2,6 +2,7 @@ import type { quote as english } from '../en/quote';
 
 export const quote: typeof english = {
   title: 'आपका कोटेशन',
+  subtitle: 'भुगतान से पहले हर शुल्क',
   price: {
     rental: 'किराया',
     gst: 'GST %{percent}%',
@@ -22,7 +23,6 @@ export const quote: typeof english = {
     pickupSoon: 'पिकअप में %{hours} घंटे से कम बचे हैं।',
   },
   changeDates: 'तारीखें बदलें',
-  changeGear: 'सामान बदलें',
   bring: {
     title: 'हब पर साथ लाएँ',
     documents: 'अपना असली लाइसेंस और फ़ोटो आईडी',
@@ -39,7 +39,7 @@ export const quote: typeof english = {
     photoId: 'मेरे साथ सरकारी फ़ोटो आईडी होगी',
     photoIdTypes: 'राष्ट्रीय पहचान पत्र, पासपोर्ट या वोटर आईडी',
     age: 'मेरी उम्र 18 साल या अधिक है',
-    incomplete: 'बुक करने के लिए तीनों पर टिक करें',
+    required: 'बुक करने के लिए इस पर टिक करें',
   },
   book: 'बुक करें',
   payNow: 'अभी देना है',
@@ -49,10 +49,13 @@ export const quote: typeof english = {
   callNote: 'हब की पुष्टि तक कुछ भी होल्ड नहीं होता। %{phone} पर कॉल करें।',
   visitHub: 'बुकिंग के लिए हब पर आएँ। तब तक कुछ भी होल्ड नहीं होता।',
   offline: 'आप ऑफ़लाइन हैं। बुक करने के लिए इंटरनेट से जुड़ें; कोटेशन सेव है।',
+  unchecked: 'अभी इस कीमत की जाँच नहीं हो सकी। बुक करते समय फिर जाँच होगी।',
+  replacesHold: 'इसे बुक करने पर %{model} पर आपका होल्ड हट जाएगा।',
+  booked: { message: 'आप यह ट्रिप बुक कर चुके हैं।', action: 'बुकिंग देखें' },
   refusal: {
     seeAlternatives: 'देखें क्या खाली है',
     chooseDates: 'नई तारीखें चुनें',
-    gearShortage: 'पर्याप्त उपलब्ध नहीं: %{names}।',
+    gearTitle: 'कुछ सामान अभी बुक हो गया',
     age: 'उम्र पिकअप की तारीख पर गिनी जाती है। जन्मतिथि गलत हो तो हब से बात करें।',
     contactSupport: 'सहायता से संपर्क करें',
     newPrice: 'अब कुल %{total} है और डिपॉज़िट %{deposit}। कोई पैसा नहीं कटा।',

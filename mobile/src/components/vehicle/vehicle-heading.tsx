@@ -1,0 +1,54 @@
+import { formatRupees } from '@zoji/core';
+import type { Vehicle } from '@zoji/core/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/common/text';
+import { spacing } from '@/constants/spacing';
+import { useTranslation } from '@/context/language-context';
+
+interface VehicleHeadingProps {
+  vehicle: Vehicle;
+  isScreenTitle?: boolean;
+}
+
+/** The model, type, licence and rates. Each rate wraps below its neighbour when text is large. */
+export function VehicleHeading({ vehicle, isScreenTitle = false }: VehicleHeadingProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <View>
+      <View style={styles.line}>
+        <Text
+          variant={isScreenTitle ? 'title' : 'subheading'}
+          weight="semibold"
+          role={isScreenTitle ? 'heading' : undefined}
+          style={styles.text}
+        >
+          {vehicle.model}
+        </Text>
+        <Text variant="subheading" weight="semibold">
+          {formatRupees(vehicle.dayRate)}
+          <Text variant="caption" color="textSoft">
+            {' '}
+            {t('common.perDay')}
+          </Text>
+        </Text>
+      </View>
+      <View style={styles.line}>
+        <Text variant="caption" color="textSoft" style={styles.text}>
+          {t(`common.vehicleType.${vehicle.type}`)} ·{' '}
+          {t(`common.licence.${vehicle.licenceCategory}`)}
+        </Text>
+        <Text variant="caption" color="textSoft">
+          {formatRupees(vehicle.weekRate)} {t('common.perWeek')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  text: { flexGrow: 1, flexBasis: 140 },
+});

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import { useVehicle } from '@/api-client/vehicles';
+import { QueryState } from '@/components/common/query-view';
+import { Screen } from '@/components/common/screen';
+import { Skeleton } from '@/components/common/skeleton';
+import { StackHeader } from '@/components/common/stack-header';
+
+import { isVehicleMissing, RetiredVehicleState } from './retired-vehicle-state';
+import { VehicleDetail } from './vehicle-detail';
+import { PHOTO_ASPECT_RATIO } from './vehicle-photo';
+
+function VehicleSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton aspectRatio={PHOTO_ASPECT_RATIO} radius="card" />
+      <Skeleton width="55%" height={28} />
+      <Skeleton width="80%" />
+      <Skeleton height={320} radius="card" />
+    </>
+  );
+}
+
+export function VehicleScreen({ vehicleId }: { vehicleId: string }): ReactNode {
+  const vehicleQuery = useVehicle(vehicleId);
+  const isRetired = isVehicleMissing(vehicleQuery.error);
+
+  if (vehicleQuery.data && !isRetired) {
+    return <VehicleDetail vehicle={vehicleQuery.data} refetchVehicle={vehicleQuery.refetch} />;
+  }
+
+  return (
+    <Screen header={<StackHeader />}>
+      {isRetired ? (
+        <RetiredVehicleState />
+      ) : (
+        <QueryState query={vehicleQuery} skeleton={<VehicleSkeleton />} />
+      )}
+    </Screen>
+  );
+}
