@@ -1,3 +1,4 @@
+export * from './brand';
 export * from './calendar';
 export * from './counter';
 export * from './digits';
@@ -13,6 +14,7 @@ export * from './opening-hours';
 export * from './period';
 export * from './price-trip';
 export * from './pricing';
+export * from './receipts';
 export * from './refund';
 export * from './ride-dates';
 export * from './ride-suggestions';

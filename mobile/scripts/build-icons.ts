@@ -1,8 +1,7 @@
 import path from 'node:path';
 
+import { BRAND_COLORS, BRAND_MARK } from '@zoji/core';
 import sharp from 'sharp';
-
-import { BRAND_COLORS, BRAND_MARK } from '../src/constants/brand-mark';
 
 interface IconDefinition {
   pixelSize: number;

@@ -5,6 +5,8 @@ import { catalogueHandlers } from './catalogue/routes';
 import { counterHandlers } from './counter/routes';
 import type { RouteHandlers } from './http/route-handlers';
 import { photoHandlers } from './photos/routes';
+import { receiptHandlers } from './receipts/routes';
+import { reportHandlers } from './reports/routes';
 import { settingsHandlers } from './settings/routes';
 
 /** The type check fails here if a route of the contract has no handler. */
@@ -15,5 +17,7 @@ export const handlers: RouteHandlers = {
   ...catalogueHandlers,
   ...counterHandlers,
   ...photoHandlers,
+  ...receiptHandlers,
+  ...reportHandlers,
   ...settingsHandlers,
 };

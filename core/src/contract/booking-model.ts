@@ -15,6 +15,7 @@ import {
 import { vehicleSchema } from './availability';
 import { amountSchema, dateSchema, idSchema, instantSchema } from './fields';
 import { quoteSchema } from './quotes';
+import { receiptSchema } from './receipts';
 
 /** An advance goes from `pending` to `failed` or `paid`; a refund from `pending` to `refunded`. */
 export const paymentSchema = z.object({
@@ -76,6 +77,8 @@ export const bookingSchema = quoteSchema.extend({
     plate: true,
     photos: true,
   }),
+  /** In order of issue. */
+  receipts: z.array(receiptSchema),
   payments: z.array(paymentSchema),
   counterRecord: counterRecordSchema.nullable(),
   /** The name of the staff member who made a counter booking. */

@@ -10,6 +10,8 @@ export * from './fields';
 export * from './phone';
 export * from './photos';
 export * from './quotes';
+export * from './receipts';
+export * from './reports';
 export * from './route-definition';
 export * from './routes';
 export * from './settings';

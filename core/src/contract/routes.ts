@@ -7,6 +7,8 @@ import { catalogueRoutes } from './catalogue';
 import { counterRoutes } from './counter';
 import { photoRoutes } from './photos';
 import { quoteRoutes } from './quotes';
+import { receiptRoutes } from './receipts';
+import { reportRoutes } from './reports';
 import { settingsRoutes } from './settings';
 
 /** Every route of the API, keyed by "METHOD /path". */
@@ -18,6 +20,8 @@ export const routes = {
   ...counterRoutes,
   ...photoRoutes,
   ...quoteRoutes,
+  ...receiptRoutes,
+  ...reportRoutes,
   ...settingsRoutes,
 };
 

@@ -1,5 +1,5 @@
 import { getEffectiveStatus, maskPlate, type Role } from '@zoji/core';
-import type { Booking, CounterRecord, GearLine, Payment } from '@zoji/core/contract';
+import type { Booking, CounterRecord, GearLine, Payment, Receipt } from '@zoji/core/contract';
 
 import type { BookingEntity } from '../db/entities/booking';
 import type { BookingGearEntity } from '../db/entities/booking-gear';
@@ -9,6 +9,7 @@ import type { CounterRecordEntity } from '../db/entities/counter-record';
 export interface BookingRow extends BookingEntity {
   photos: string[];
   gear: BookingGearEntity[];
+  receipts: Receipt[];
   payments: Payment[];
   counterRecord: CounterRecordEntity | null;
 }
@@ -25,6 +26,10 @@ function toNullableIso(instant: Date | null): string | null {
 
 function toGearLine({ bookingId, ...line }: BookingGearEntity): GearLine {
   return line;
+}
+
+function toReceipt(receipt: Receipt): Receipt {
+  return { ...receipt, issuedAt: new Date(receipt.issuedAt).toISOString() };
 }
 
 function toPayment(payment: Payment): Payment {
@@ -86,6 +91,7 @@ export function toBooking(row: BookingRow, { now, role }: ViewOptions): Booking 
     deposit: row.deposit,
     advance: row.advance,
     balance: row.balance,
+    receipts: row.receipts.map(toReceipt),
     payments: row.payments.map(toPayment),
     counterRecord: row.counterRecord && toCounterRecord(row.counterRecord),
     createdBy: row.createdBy,

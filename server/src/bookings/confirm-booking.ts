@@ -1,8 +1,12 @@
 import { BookingEntity } from '../db/entities/booking';
 import { PaymentEntity } from '../db/entities/payment';
+import { issueDueReceipts } from '../receipts/issue-receipts';
 import type { LockScope } from './locking';
 
-/** Confirms the booking of a paid advance. A hold that had timed out loses its end reason. */
+/**
+ * Confirms the booking of a paid advance and issues its receipt, so it must be the transaction's
+ * last step. A hold that had timed out loses its end reason.
+ */
 export async function confirmBooking(
   { manager, now }: LockScope,
   advance: Pick<PaymentEntity, 'id' | 'bookingId'>,
@@ -14,4 +18,5 @@ export async function confirmBooking(
     endedAt: null,
     endReason: null,
   });
+  await issueDueReceipts(manager, advance.bookingId, now);
 }

@@ -10,6 +10,10 @@ const BOOKING_ROWS_SQL = `
     (SELECT photos FROM vehicle WHERE vehicle.id = booking."vehicleId"),
     (SELECT coalesce(json_agg(booking_gear ORDER BY name), '[]')
        FROM booking_gear WHERE "bookingId" = booking.id) AS gear,
+    (SELECT coalesce(json_agg(json_build_object(
+         'id', id, 'kind', kind, 'number', number, 'amount', amount, 'issuedAt', "issuedAt"
+       ) ORDER BY receipt.sequence), '[]')
+       FROM receipt WHERE "bookingId" = booking.id) AS receipts,
     (SELECT coalesce(json_agg(payment ORDER BY payment.sequence), '[]')
        FROM payment WHERE "bookingId" = booking.id) AS payments,
     (SELECT to_json(counter_record)

@@ -7,6 +7,7 @@ import { GearItemEntity } from '../db/entities/gear-item';
 import { UserEntity } from '../db/entities/user';
 import { VehicleEntity } from '../db/entities/vehicle';
 import { createNotFoundError } from '../http/api-error';
+import { issueDueReceipts } from '../receipts/issue-receipts';
 import { expireHoldsOnResources } from './expire-holds';
 
 /** Excludes other lockers, but not the foreign key checks of unrelated inserts. */
@@ -69,7 +70,10 @@ export function withLocks<Result>(
   return dataSource.transaction(async (manager) => work(await lockResources(manager, clock, ids)));
 }
 
-/** Like `withLocks`, for the renter, vehicle and gear of a booking, plus `additionalIds`. */
+/**
+ * Like `withLocks`, for the renter, vehicle and gear of a booking, plus `additionalIds`. Before the
+ * commit it issues the receipt of any payment, refund or return that `work` recorded.
+ */
 export function withBookingLocks<Result>(
   { dataSource, clock }: ServerContext,
   bookingId: string,
@@ -100,6 +104,8 @@ export function withBookingLocks<Result>(
       ],
     });
     const booking = await manager.findOneByOrFail(BookingEntity, { id: bookingId });
-    return work({ ...scope, booking, gearLines });
+    const result = await work({ ...scope, booking, gearLines });
+    await issueDueReceipts(manager, bookingId, scope.now);
+    return result;
   });
 }

@@ -1,7 +1,6 @@
+import { BRAND_COLORS, BRAND_MARK } from '@zoji/core';
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
-
-import { BRAND_COLORS, BRAND_MARK } from '@/constants/brand-mark';
 
 interface BrandMarkProps {
   size: number;

@@ -1,9 +1,8 @@
+import { BRAND_COLORS } from '@zoji/core';
 import type { VehicleType } from '@zoji/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-
-import { BRAND_COLORS } from '@/constants/brand-mark';
 
 import { VEHICLE_SILHOUETTES } from './vehicle-silhouettes';
 

@@ -25,6 +25,8 @@ import { VehicleEntity } from './vehicle';
 export const NO_OVERLAP_CONSTRAINT = 'booking_no_overlap';
 export const LIVE_STATUS_SQL = buildEnumCheck('status', LIVE_STATUSES);
 export const PLANNED_PERIOD_SQL = 'tstzrange("occupiedFrom", "bufferEndsAt")';
+/** From handover to return, and unbounded until then. LEAST keeps it valid if the clock steps back. */
+export const ON_ROAD_PERIOD_SQL = 'tstzrange(LEAST("pickedUpAt", "returnedAt"), "returnedAt")';
 
 /** Names, rates and terms are copies, so catalogue and settings edits never alter a booking. */
 @Entity('booking')
@@ -51,6 +53,10 @@ export const PLANNED_PERIOD_SQL = 'tstzrange("occupiedFrom", "bufferEndsAt")';
 @Index('booking_phone_idx', ['renterPhone', 'pickupAt'], { where: '"confirmedAt" IS NOT NULL' })
 // A trigram index, defined in its migration because TypeORM cannot express operator classes.
 @Index('booking_search_idx', { synchronize: false })
+@Index('booking_on_road_idx', { synchronize: false })
+@Index('booking_picked_up_at_idx', ['pickedUpAt'], { where: '"pickedUpAt" IS NOT NULL' })
+@Index('booking_returned_at_idx', ['returnedAt'], { where: '"returnedAt" IS NOT NULL' })
+@Index('booking_cancelled_at_idx', ['endedAt'], { where: `status = 'cancelled'` })
 @Check('booking_status_check', buildEnumCheck('status', BOOKING_STATUSES))
 @Check('booking_end_reason_check', buildEnumCheck('endReason', END_REASONS))
 @Check('booking_dates_check', '"pickupAt" < "returnAt"')

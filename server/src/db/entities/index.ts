@@ -6,6 +6,8 @@ import { GearItemEntity } from './gear-item';
 import { PaymentEntity } from './payment';
 import { PhotoEntity } from './photo';
 import { RateLimitEntity } from './rate-limit';
+import { ReceiptEntity } from './receipt';
+import { ReceiptSeriesEntity } from './receipt-series';
 import { SessionEntity } from './session';
 import { SettingsEntity } from './settings';
 import { SignInCodeEntity } from './sign-in-code';
@@ -21,6 +23,8 @@ export const entities = [
   PaymentEntity,
   PhotoEntity,
   RateLimitEntity,
+  ReceiptEntity,
+  ReceiptSeriesEntity,
   SessionEntity,
   SettingsEntity,
   SignInCodeEntity,

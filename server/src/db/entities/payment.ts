@@ -24,6 +24,7 @@ import { UserEntity } from './user';
 @Index('payment_order_idx', ['providerOrderId'], { unique: true, where: `kind = 'advance'` })
 @Index('payment_one_applied_idx', ['bookingId'], { unique: true, where: '"isApplied"' })
 @Index('payment_next_attempt_idx', ['nextAttemptAt'], { where: '"nextAttemptAt" IS NOT NULL' })
+@Index('payment_settled_idx', ['at'], { where: `status IN ('paid', 'refunded')` })
 @Check('payment_kind_check', buildEnumCheck('kind', PAYMENT_KINDS))
 @Check('payment_status_check', buildEnumCheck('status', PAYMENT_STATUSES))
 @Check('payment_method_check', buildEnumCheck('method', PAYMENT_METHODS))

@@ -1,0 +1,91 @@
+import { sumBy } from '@zoji/core';
+
+import { type FontWeight, getFontPath } from './fonts';
+import { splitGraphemes, splitRuns, type TextRun } from './text-runs';
+
+export type Pdf = PDFKit.PDFDocument;
+
+export interface TextStyle {
+  size: number;
+  weight: FontWeight;
+  color: string;
+}
+
+export interface Column {
+  x: number;
+  width: number;
+  align?: 'left' | 'right';
+}
+
+const LINE_HEIGHT = 1.5;
+const BASELINE_OFFSET = 1.1;
+/** Scripts whose glyphs are joined or reordered, so that copying them needs the source text. */
+const SHAPED_SCRIPTS = /[\u0600-\u0dff]/;
+
+function selectFont(pdf: Pdf, { family }: TextRun, { weight, size }: TextStyle): Pdf {
+  return pdf.font(getFontPath(family, weight), size);
+}
+
+function measureRuns(pdf: Pdf, runs: TextRun[], style: TextStyle): number {
+  return sumBy(runs, (run) => selectFont(pdf, run, style).widthOfString(run.text));
+}
+
+/** Wraps at spaces, and between graphemes only within a word that is wider than the column. */
+function wrapParagraph(paragraph: string, isWithinWidth: (line: string) => boolean): string[] {
+  const lines: string[] = [];
+  let line = '';
+  for (const word of paragraph.trim().split(/\s+/)) {
+    const pieces = isWithinWidth(word) ? [word] : splitGraphemes(word);
+    for (const [index, piece] of pieces.entries()) {
+      const extended = index === 0 && line ? `${line} ${piece}` : line + piece;
+      if (line && !isWithinWidth(extended)) {
+        lines.push(line);
+        line = piece;
+      } else {
+        line = extended;
+      }
+    }
+  }
+  return line ? [...lines, line] : lines;
+}
+
+function wrapText(pdf: Pdf, text: string, style: TextStyle, width: number): string[] {
+  const isWithinWidth = (line: string): boolean =>
+    measureRuns(pdf, splitRuns(line), style) <= width;
+  return text.split('\n').flatMap((paragraph) => wrapParagraph(paragraph, isWithinWidth));
+}
+
+export function measureTextHeight(pdf: Pdf, text: string, style: TextStyle, width: number): number {
+  return wrapText(pdf, text, style, width).length * style.size * LINE_HEIGHT;
+}
+
+function drawRun(pdf: Pdf, run: TextRun, style: TextStyle, x: number, baseline: number): void {
+  const isShaped = SHAPED_SCRIPTS.test(run.text);
+  if (isShaped) pdf.markContent('Span', { actual: run.text });
+  selectFont(pdf, run, style)
+    .fillColor(style.color)
+    .text(run.text, x, baseline, { lineBreak: false, baseline: 'alphabetic' });
+  if (isShaped) pdf.endMarkedContent();
+}
+
+/** Draws wrapped text with its top at `top`, and returns the y coordinate of its bottom. */
+export function drawText(
+  pdf: Pdf,
+  text: string,
+  style: TextStyle,
+  column: Column,
+  top: number,
+): number {
+  let y = top;
+  for (const line of wrapText(pdf, text, style, column.width)) {
+    const runs = splitRuns(line);
+    let x = column.x;
+    if (column.align === 'right') x += column.width - measureRuns(pdf, runs, style);
+    for (const run of runs) {
+      drawRun(pdf, run, style, x, y + style.size * BASELINE_OFFSET);
+      x += measureRuns(pdf, [run], style);
+    }
+    y += style.size * LINE_HEIGHT;
+  }
+  return y;
+}

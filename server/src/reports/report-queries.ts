@@ -1,0 +1,87 @@
+// Sums are cast to float8, which pg returns as a number and which is exact below 2^53 paise.
+import type { PaymentMethod } from '@zoji/core';
+import type { Liability, MoneyReport, VehicleEarnings } from '@zoji/core/contract';
+import type { EntityManager } from 'typeorm';
+
+import { buildEnumCheck } from '../db/check-constraints';
+import { ON_ROAD_PERIOD_SQL } from '../db/entities/booking';
+import {
+  type Bounds,
+  type EntryType,
+  HUB_TIMESTAMP_SQL,
+  LEDGER_SQL,
+  TAKINGS_TYPES,
+} from './ledger';
+
+export interface LedgerTotal {
+  date: string;
+  type: EntryType;
+  method: PaymentMethod | null;
+  amount: number;
+}
+
+const LEDGER_TOTALS_SQL = `
+  SELECT ${HUB_TIMESTAMP_SQL}::date AS date, type, method, sum(amount)::float8 AS amount
+  FROM (${LEDGER_SQL}) ledger
+  GROUP BY date, type, method`;
+
+const VEHICLE_EARNINGS_SQL = `
+  WITH earned AS (
+    SELECT (SELECT "vehicleId" FROM booking WHERE id = "bookingId") AS id, sum(amount) AS amount
+    FROM (${LEDGER_SQL}) ledger
+    WHERE ${buildEnumCheck('type', TAKINGS_TYPES)}
+    GROUP BY 1
+  ), ridden AS (
+    SELECT "vehicleId" AS id, sum(greatest(
+      least(coalesce("returnedAt", $3), $2) - greatest("pickedUpAt", $1), INTERVAL '0'
+    )) AS duration
+    FROM booking
+    WHERE "pickedUpAt" IS NOT NULL AND ${ON_ROAD_PERIOD_SQL} && tstzrange($1, $2)
+    GROUP BY 1
+  )
+  SELECT id, model, plate, coalesce(earned.amount, 0)::float8 AS earnings,
+    coalesce(round(extract(epoch FROM duration)::numeric / 86400, 1), 0)::float8 AS "daysOnRoad"
+  FROM vehicle LEFT JOIN earned USING (id) LEFT JOIN ridden USING (id)
+  WHERE active OR earned.id IS NOT NULL OR ridden.id IS NOT NULL
+  ORDER BY earnings DESC, "daysOnRoad" DESC, model, plate`;
+
+// A ride was out at the end of the period if it covers the period's last microsecond.
+const DEPOSITS_HELD_SQL = `
+  SELECT count(*)::integer, coalesce(sum(
+    (SELECT "depositCollected" FROM counter_record WHERE "bookingId" = booking.id)
+  ), 0)::float8 AS amount
+  FROM booking
+  WHERE "pickedUpAt" IS NOT NULL
+    AND ${ON_ROAD_PERIOD_SQL} @> ($1::timestamptz - INTERVAL '1 microsecond')`;
+
+const REFUNDS_OWED_SQL = `
+  SELECT count(*)::integer, coalesce(sum(amount), 0)::float8 AS amount
+  FROM payment
+  WHERE kind = 'refund' AND status = 'pending' AND (method = 'online') = $1`;
+
+export function loadLedgerTotals(manager: EntityManager, bounds: Bounds): Promise<LedgerTotal[]> {
+  return manager.query(LEDGER_TOTALS_SQL, bounds);
+}
+
+/** A ride still under way counts as on the road until `now`. */
+export function loadVehicleEarnings(
+  manager: EntityManager,
+  bounds: Bounds,
+  now: number,
+): Promise<VehicleEarnings[]> {
+  return manager.query(VEHICLE_EARNINGS_SQL, [...bounds, new Date(now)]);
+}
+
+export async function loadDepositsHeld(
+  manager: EntityManager,
+  [, end]: Bounds,
+): Promise<Liability> {
+  const [held] = await manager.query<[Liability]>(DEPOSITS_HELD_SQL, [end]);
+  return held;
+}
+
+export async function loadRefundsOwed(manager: EntityManager): Promise<MoneyReport['refundsOwed']> {
+  const [online] = await manager.query<[Liability]>(REFUNDS_OWED_SQL, [true]);
+  const [counter] = await manager.query<[Liability]>(REFUNDS_OWED_SQL, [false]);
+  return { online, counter };
+}
