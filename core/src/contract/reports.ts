@@ -8,7 +8,7 @@ import type { RouteDefinitions } from './route-definition';
 const MAX_REPORT_DAYS = 366;
 
 /** Whole hub days, both ends included. */
-const reportRangeSchema = z
+export const reportRangeSchema = z
   .object({ from: dateSchema, to: dateSchema })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'invalid_range' });
 export type ReportRange = z.infer<typeof reportRangeSchema>;

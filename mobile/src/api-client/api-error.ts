@@ -1,5 +1,5 @@
 import type { ErrorBody, ErrorCode } from '@zoji/core/contract';
-import { AxiosError } from 'axios';
+import { AxiosError, type AxiosResponse } from 'axios';
 
 export type ApiErrorCode = ErrorCode | 'network' | 'timeout';
 
@@ -32,10 +32,17 @@ function isErrorBody(data: unknown): data is ErrorBody {
   return typeof data === 'object' && data !== null && 'code' in data && 'message' in data;
 }
 
+/** A failed file download delivers its JSON error body as bytes. */
+function readResponseBody({ data, headers }: AxiosResponse<unknown>): unknown {
+  const isJson = String(headers['content-type']).startsWith('application/json');
+  return isJson && data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data;
+}
+
 export function toApiError({ code, response }: AxiosError): ApiError {
   if (!response?.status) return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'network');
 
-  const { status, data } = response;
+  const { status } = response;
+  const data = readResponseBody(response);
   // A reverse proxy answers with its own error page, not with the contract's error body.
   if (!isErrorBody(data)) {
     return new ApiError(status === 413 ? 'too_large' : 'unavailable', { status });

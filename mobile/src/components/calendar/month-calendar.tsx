@@ -39,8 +39,10 @@ function clampMonth(month: string, minMonth: string, maxMonth: string): string {
 interface MonthCalendarProps {
   range: DateRange | null;
   onDayPress: (date: string) => void;
-  /** The hub's current date, which is also the first that can be chosen. */
+  /** The hub's current date. */
   today: string;
+  /** The first date that can be chosen. Defaults to `today`. */
+  minDate?: string;
   maxDate: string;
   /** Omit when availability is unknown: days then have no status, and there is no legend. */
   unavailable?: readonly UnavailablePeriod[];
@@ -51,6 +53,7 @@ export function MonthCalendar({
   range,
   onDayPress,
   today,
+  minDate = today,
   maxDate,
   unavailable,
   isDayEnabled = () => true,
@@ -59,7 +62,7 @@ export function MonthCalendar({
   // A selection made elsewhere, such as a suggested date, brings its month into view.
   if (range && range.from !== page.from) setPage({ from: range.from, month: getMonth(range.from) });
 
-  const minMonth = getMonth(today);
+  const minMonth = getMonth(minDate);
   const maxMonth = getMonth(maxDate);
   const month = clampMonth(page.month ?? minMonth, minMonth, maxMonth);
 
@@ -69,7 +72,7 @@ export function MonthCalendar({
       status={unavailable && date >= today ? getDayStatus(date, unavailable) : undefined}
       range={range}
       isToday={date === today}
-      isEnabled={date >= today && date <= maxDate && isDayEnabled(date)}
+      isEnabled={date >= minDate && date <= maxDate && isDayEnabled(date)}
       onPress={onDayPress}
     />
   );

@@ -2,14 +2,8 @@ import { COUNTER_METHODS, type CounterMethod } from '@zoji/core';
 import type { ReactNode } from 'react';
 
 import { ChoiceChips } from '@/components/common/choice-chips';
-import type { IconName } from '@/components/common/icon';
+import { METHOD_ICONS } from '@/constants/payment-method-icons';
 import { useTranslation } from '@/context/language-context';
-
-const METHOD_ICONS: Record<CounterMethod, IconName> = {
-  cash: 'cash',
-  upi: 'cellphone',
-  card: 'credit-card-outline',
-};
 
 interface PaymentMethodFieldProps {
   label: string;

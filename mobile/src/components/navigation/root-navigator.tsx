@@ -6,6 +6,8 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { useDraftCleanup } from '@/components/draft/use-draft-cleanup';
 import { useTheme } from '@/context/theme-context';
 import { BookingSync } from '@/runtime/booking-sync';
+import { onSessionEnd } from '@/services/session';
+import { deleteSharedFiles } from '@/services/shared-files';
 
 import { AppStack } from './app-stack';
 
@@ -28,6 +30,7 @@ export function RootNavigator(): ReactNode {
   );
 
   useDraftCleanup();
+  useEffect(() => onSessionEnd(deleteSharedFiles), []);
 
   useEffect(() => {
     hideSplashScreen();

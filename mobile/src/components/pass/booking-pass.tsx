@@ -10,6 +10,7 @@ import { StackHeader } from '@/components/common/stack-header';
 import { HubMap } from '@/components/map/hub-map';
 import { PriceBreakdown } from '@/components/quote/price-breakdown';
 import { RefundSteps } from '@/components/quote/refund-steps';
+import { ReceiptList } from '@/components/receipts/receipt-list';
 import { useTranslation } from '@/context/language-context';
 import { useBookingPhase } from '@/hooks/use-booking-phase';
 import { CAN_SCHEDULE_NOTIFICATIONS } from '@/services/local-notifications';
@@ -59,6 +60,7 @@ export function BookingPass({ booking, onRefresh }: BookingPassProps): ReactNode
         depositLabel={t('bookings.bring.deposit')}
       />
       <PaymentList booking={booking} />
+      <ReceiptList booking={booking} />
       {(isConfirmed || state.phase === 'held') && <RefundSteps quote={booking} />}
     </Screen>
   );
