@@ -77,3 +77,7 @@ export type RefundRule = (typeof REFUND_RULES)[number];
 
 export const DAY_STATUSES = ['free', 'partial', 'booked', 'blocked'] as const;
 export type DayStatus = (typeof DAY_STATUSES)[number];
+
+/** Who a change to a booking is for. A change that the hub causes never costs the renter more. */
+export const CHANGE_CAUSES = ['renter', 'hub'] as const;
+export type ChangeCause = (typeof CHANGE_CAUSES)[number];

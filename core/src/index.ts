@@ -1,5 +1,7 @@
 export * from './brand';
 export * from './calendar';
+export * from './change-pricing';
+export * from './change-rules';
 export * from './counter';
 export * from './digits';
 export * from './eligibility';

@@ -5,6 +5,8 @@ import { findPickupError, findReturnError } from './ride-dates';
 import { isRideAvailable } from './vehicle-availability';
 
 export const SLOT_INTERVAL_MS = 30 * MINUTE_MS;
+/** The lead time for staff. It is negative so that the slot under way can be booked. */
+export const COUNTER_LEAD_MS = 1 - SLOT_INTERVAL_MS;
 
 export interface SlotConstraints {
   unavailable: readonly Period[];

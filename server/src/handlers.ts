@@ -2,6 +2,7 @@ import { authHandlers } from './auth/routes';
 import { availabilityHandlers } from './availability/routes';
 import { bookingHandlers } from './bookings/routes';
 import { catalogueHandlers } from './catalogue/routes';
+import { changeHandlers } from './changes/routes';
 import { counterHandlers } from './counter/routes';
 import type { RouteHandlers } from './http/route-handlers';
 import { photoHandlers } from './photos/routes';
@@ -15,6 +16,7 @@ export const handlers: RouteHandlers = {
   ...availabilityHandlers,
   ...bookingHandlers,
   ...catalogueHandlers,
+  ...changeHandlers,
   ...counterHandlers,
   ...photoHandlers,
   ...receiptHandlers,

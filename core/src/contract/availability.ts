@@ -77,6 +77,8 @@ const queryInstantSchema = z.string().trim().overwrite(normalizeQueryInstant).pi
 const viewerQuerySchema = z.object({
   /** A booking that is being changed. Ignored unless the caller is its renter or staff. */
   excludeBookingId: idSchema.optional(),
+  /** With `walk_in` the caller books for someone else, so the caller's own hold counts too. */
+  purpose: z.literal('walk_in').optional(),
 });
 
 const rangeQuerySchema = viewerQuerySchema.extend({

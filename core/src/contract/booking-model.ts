@@ -13,6 +13,7 @@ import {
   REFUND_RULES,
 } from '../enums';
 import { vehicleSchema } from './availability';
+import { bookingChangeSchema } from './booking-change';
 import { amountSchema, dateSchema, idSchema, instantSchema } from './fields';
 import { quoteSchema } from './quotes';
 import { receiptSchema } from './receipts';
@@ -81,6 +82,8 @@ export const bookingSchema = quoteSchema.extend({
   receipts: z.array(receiptSchema),
   payments: z.array(paymentSchema),
   counterRecord: counterRecordSchema.nullable(),
+  /** Oldest first. */
+  changes: z.array(bookingChangeSchema),
   /** The name of the staff member who made a counter booking. */
   createdBy: z.string().nullable(),
   createdAt: instantSchema,

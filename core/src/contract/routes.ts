@@ -4,6 +4,7 @@ import { authRoutes } from './auth';
 import { availabilityRoutes } from './availability';
 import { bookingRoutes } from './bookings';
 import { catalogueRoutes } from './catalogue';
+import { changeRoutes } from './changes';
 import { counterRoutes } from './counter';
 import { photoRoutes } from './photos';
 import { quoteRoutes } from './quotes';
@@ -17,6 +18,7 @@ export const routes = {
   ...availabilityRoutes,
   ...bookingRoutes,
   ...catalogueRoutes,
+  ...changeRoutes,
   ...counterRoutes,
   ...photoRoutes,
   ...quoteRoutes,

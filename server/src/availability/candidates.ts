@@ -33,6 +33,15 @@ const CANDIDATE_CONDITION = `(
   OR (status = 'returned' AND "bufferEndsAt" > $1 AND "occupiedFrom" < $2)
 )`;
 
+// A vehicle that came back in a mid-ride swap, in the shape of a returned booking.
+const SWAPPED_VEHICLES_SQL = `
+  SELECT booking.id, "userId", swap."vehicleId", 'returned' AS status, "holdExpiresAt",
+    swap."occupiedFrom", "returnAt", swap."returnedAt"
+  FROM vehicle_swap swap JOIN booking ON booking.id = swap."bookingId"
+  WHERE swap."bufferEndsAt" > $1 AND swap."occupiedFrom" < $2`;
+
+const VEHICLE_CONDITION = '($4::uuid IS NULL OR "vehicleId" = $4)';
+
 function buildRangeParameters(range: Period, now: number): (Date | null)[] {
   const isAffectedByOverdue = range.start < now + SERVICE_BUFFER_MS;
   return [
@@ -50,8 +59,9 @@ export function findBookingCandidates(
   vehicleId: string | null,
 ): Promise<BookingCandidate[]> {
   return manager.query(
-    `SELECT ${CANDIDATE_COLUMNS} FROM booking
-     WHERE ${CANDIDATE_CONDITION} AND ($4::uuid IS NULL OR "vehicleId" = $4)`,
+    `SELECT ${CANDIDATE_COLUMNS} FROM booking WHERE ${CANDIDATE_CONDITION} AND ${VEHICLE_CONDITION}
+     UNION ALL
+     SELECT ${CANDIDATE_COLUMNS} FROM (${SWAPPED_VEHICLES_SQL}) booking WHERE ${VEHICLE_CONDITION}`,
     [...buildRangeParameters(range, now), vehicleId],
   );
 }

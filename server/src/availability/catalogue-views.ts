@@ -1,4 +1,4 @@
-import { maskPlate } from '@zoji/core';
+import { maskPlate, type Role } from '@zoji/core';
 import type { GearItem, Vehicle } from '@zoji/core/contract';
 
 import type { GearItemEntity } from '../db/entities/gear-item';
@@ -21,6 +21,11 @@ export function toPublicVehicle(vehicle: VehicleEntity): Vehicle {
     tankLitres: vehicle.tankLitres,
     weightKg: vehicle.weightKg,
   };
+}
+
+export function toVehicleForRole(vehicle: VehicleEntity, role: Role): Vehicle {
+  const publicVehicle = toPublicVehicle(vehicle);
+  return role === 'staff' ? { ...publicVehicle, plate: vehicle.plate } : publicVehicle;
 }
 
 export function toGearItem({ sequence, ...item }: GearItemEntity): GearItem {

@@ -1,17 +1,25 @@
 import { getEffectiveStatus, maskPlate, type Role } from '@zoji/core';
-import type { Booking, CounterRecord, GearLine, Payment, Receipt } from '@zoji/core/contract';
+import type {
+  Booking,
+  BookingChange,
+  CounterRecord,
+  GearLine,
+  Payment,
+  Receipt,
+} from '@zoji/core/contract';
 
 import type { BookingEntity } from '../db/entities/booking';
 import type { BookingGearEntity } from '../db/entities/booking-gear';
 import type { CounterRecordEntity } from '../db/entities/counter-record';
 
-/** A booking with its child rows. `payments` come from JSON, so their instants are strings. */
+/** A booking with its child rows. They come from JSON, so their instants are strings. */
 export interface BookingRow extends BookingEntity {
   photos: string[];
   gear: BookingGearEntity[];
   receipts: Receipt[];
   payments: Payment[];
   counterRecord: CounterRecordEntity | null;
+  changes: BookingChange[];
 }
 
 export interface ViewOptions {
@@ -36,6 +44,12 @@ function toPayment(payment: Payment): Payment {
   const { id, bookingId, kind, amount, providerOrderId, status, method, refundReason } = payment;
   const at = new Date(payment.at).toISOString();
   return { id, bookingId, kind, amount, providerOrderId, status, method, refundReason, at };
+}
+
+function toBookingChange(change: BookingChange): BookingChange {
+  const { id, changedBy, cause, renterAgreed, before, after, refund } = change;
+  const at = new Date(change.at).toISOString();
+  return { id, at, changedBy, cause, renterAgreed, before, after, refund };
 }
 
 function toCounterRecord({
@@ -94,6 +108,7 @@ export function toBooking(row: BookingRow, { now, role }: ViewOptions): Booking 
     receipts: row.receipts.map(toReceipt),
     payments: row.payments.map(toPayment),
     counterRecord: row.counterRecord && toCounterRecord(row.counterRecord),
+    changes: row.changes.map(toBookingChange),
     createdBy: row.createdBy,
     createdAt: row.createdAt.toISOString(),
     holdExpiresAt: row.holdExpiresAt.toISOString(),

@@ -6,7 +6,8 @@ import {
   HOLD_DURATION_MS,
   SERVICE_BUFFER_MS,
 } from '@zoji/core';
-import type { Quote, User } from '@zoji/core/contract';
+import type { GearLine, Quote, User } from '@zoji/core/contract';
+import type { EntityManager } from 'typeorm';
 
 import { BookingEntity } from '../db/entities/booking';
 import { BookingGearEntity } from '../db/entities/booking-gear';
@@ -17,6 +18,8 @@ interface NewBooking {
   renter: Pick<User, 'id' | 'name' | 'phone' | 'dateOfBirth'>;
   vehicle: VehicleEntity;
   quote: Quote;
+  /** The staff member who makes a counter booking. */
+  staff?: User;
 }
 
 function generateBookingCode(): string {
@@ -51,10 +54,21 @@ export function toQuoteColumns({
   };
 }
 
-/** Inserts a held booking and returns its id. The caller has checked the quote under `scope`. */
+export async function insertGearLines(
+  manager: EntityManager,
+  bookingId: string,
+  lines: readonly GearLine[],
+): Promise<void> {
+  await manager.insert(
+    BookingGearEntity,
+    lines.map((line) => ({ ...line, bookingId })),
+  );
+}
+
+/** Inserts a booking and returns its id. The caller has checked the quote under `scope`. */
 export async function insertBooking(
   { manager, now }: LockScope,
-  { renter, vehicle, quote }: NewBooking,
+  { renter, vehicle, quote, staff }: NewBooking,
 ): Promise<string> {
   const bookingId = randomUUID();
   await manager.insert(BookingEntity, {
@@ -62,17 +76,17 @@ export async function insertBooking(
     ...toVehicleColumns(vehicle),
     id: bookingId,
     code: generateBookingCode(),
-    status: 'held',
+    // A counter booking is never held, because the account may already have its one live hold.
+    status: staff ? 'confirmed' : 'held',
     userId: renter.id,
     renterName: renter.name,
     renterPhone: renter.phone,
     renterDateOfBirth: renter.dateOfBirth,
     createdAt: new Date(now),
+    createdById: staff?.id ?? null,
+    createdBy: staff?.name ?? null,
     holdExpiresAt: new Date(now + HOLD_DURATION_MS),
   });
-  await manager.insert(
-    BookingGearEntity,
-    quote.gear.map((line) => ({ ...line, bookingId })),
-  );
+  await insertGearLines(manager, bookingId, quote.gear);
   return bookingId;
 }

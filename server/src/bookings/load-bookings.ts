@@ -16,11 +16,20 @@ const BOOKING_ROWS_SQL = `
        FROM receipt WHERE "bookingId" = booking.id) AS receipts,
     (SELECT coalesce(json_agg(payment ORDER BY payment.sequence), '[]')
        FROM payment WHERE "bookingId" = booking.id) AS payments,
+    (SELECT coalesce(json_agg(booking_change ORDER BY booking_change.sequence), '[]')
+       FROM booking_change WHERE "bookingId" = booking.id) AS changes,
     (SELECT to_json(counter_record)
        FROM counter_record WHERE "bookingId" = booking.id) AS "counterRecord"
   FROM booking
   WHERE id = ANY($1)
   ORDER BY array_position($1, id)`;
+
+export function loadBookingRows(
+  manager: EntityManager,
+  ids: readonly string[],
+): Promise<BookingRow[]> {
+  return manager.query<BookingRow[]>(BOOKING_ROWS_SQL, [ids]);
+}
 
 /** Loads the bookings with `ids`, in that order and in one query. It checks no access. */
 export async function loadBookings(
@@ -29,7 +38,7 @@ export async function loadBookings(
   options: ViewOptions,
 ): Promise<Booking[]> {
   if (ids.length === 0) return [];
-  const rows = await manager.query<BookingRow[]>(BOOKING_ROWS_SQL, [ids]);
+  const rows = await loadBookingRows(manager, ids);
   return rows.map((row) => toBooking(row, options));
 }
 

@@ -51,18 +51,25 @@ export function selectTripResources(
   return { vehicle, gear };
 }
 
-/** Returns the refusal for a trip whose vehicle or gear is not available, or null. */
-export async function findTripConflict(
+/** Returns the refusal for a vehicle that is not available, or null. */
+export async function findVehicleConflict(
   manager: EntityManager,
-  { vehicle, gear }: TripResources,
+  vehicle: VehicleEntity,
   query: AvailabilityQuery,
 ): Promise<ApiError | null> {
-  if (!(await isVehicleAvailable(manager, vehicle, query))) {
-    return new ApiError(
-      'vehicle_unavailable',
-      `Vehicle ${vehicle.id} is not available for the requested period.`,
-    );
-  }
+  if (await isVehicleAvailable(manager, vehicle, query)) return null;
+  return new ApiError(
+    'vehicle_unavailable',
+    `Vehicle ${vehicle.id} is not available for the requested period.`,
+  );
+}
+
+/** Returns the refusal for gear that is not available, or null. */
+export async function findGearConflict(
+  manager: EntityManager,
+  gear: TripResources['gear'],
+  query: AvailabilityQuery,
+): Promise<ApiError | null> {
   const shortages = await findGearShortages(
     manager,
     gear.map((line) => line.item),
@@ -74,4 +81,14 @@ export async function findTripConflict(
   return new ApiError('gear_unavailable', `Not enough gear for the requested period: ${summary}.`, {
     gear: shortages,
   });
+}
+
+/** Returns the refusal for a trip whose vehicle or gear is not available, or null. */
+export async function findTripConflict(
+  manager: EntityManager,
+  { vehicle, gear }: TripResources,
+  query: AvailabilityQuery,
+): Promise<ApiError | null> {
+  const vehicleConflict = await findVehicleConflict(manager, vehicle, query);
+  return vehicleConflict ?? findGearConflict(manager, gear, query);
 }

@@ -1,5 +1,6 @@
 import { BlockEntity } from './block';
 import { BookingEntity } from './booking';
+import { BookingChangeEntity } from './booking-change';
 import { BookingGearEntity } from './booking-gear';
 import { CounterRecordEntity } from './counter-record';
 import { GearItemEntity } from './gear-item';
@@ -13,10 +14,12 @@ import { SettingsEntity } from './settings';
 import { SignInCodeEntity } from './sign-in-code';
 import { UserEntity } from './user';
 import { VehicleEntity } from './vehicle';
+import { VehicleSwapEntity } from './vehicle-swap';
 
 export const entities = [
   BlockEntity,
   BookingEntity,
+  BookingChangeEntity,
   BookingGearEntity,
   CounterRecordEntity,
   GearItemEntity,
@@ -30,4 +33,5 @@ export const entities = [
   SignInCodeEntity,
   UserEntity,
   VehicleEntity,
+  VehicleSwapEntity,
 ];
