@@ -8,6 +8,8 @@ export interface RangeFilter {
   to?: string;
   /** A booking that is being changed, and so must not block its own new dates. */
   excludeBookingId?: string;
+  /** Makes the caller's own hold count, because they are booking for someone else. */
+  purpose?: 'walk_in';
 }
 
 export interface ListOptions {

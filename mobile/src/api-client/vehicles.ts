@@ -53,10 +53,9 @@ export function useVehicle(id: string | undefined): UseQueryResult<Vehicle> {
 /** The periods that no new ride may overlap, for the whole bookable year. */
 export function useVehicleAvailability(
   id: string | undefined,
-  { excludeBookingId }: Pick<RangeFilter, 'excludeBookingId'> = {},
+  query: Pick<RangeFilter, 'excludeBookingId' | 'purpose'> = {},
 ): UseQueryResult<Pick<Calendar, 'unavailable'>> {
   const api = useApi();
-  const query = { excludeBookingId };
   return useQuery({
     queryKey: [AVAILABILITY_SCOPE, 'vehicle', id, query],
     queryFn: id

@@ -1,1 +1,22 @@
-export const walkIn = {};
+export const walkIn = {
+  steps: {
+    dates: 'Walk-in booking',
+    vehicle: 'Choose a bike',
+    gear: 'Add gear',
+    renter: 'Renter and advance',
+  },
+  subtitle: 'For someone at the counter or on the phone',
+  chooseDates: 'Tap the pickup day, then the return day.',
+  noLeadTime: 'A counter booking can start right now.',
+  chooseVehicle: 'Choose one of the free bikes.',
+  daysWithGst: { one: '%{count} day, with GST', other: '%{count} days, with GST' },
+  noGear: { title: 'No gear in the catalogue', message: 'Continue with the bike alone.' },
+  name: 'Name on the licence',
+  phone: 'Mobile number',
+  phoneHint: 'For a foreign number, start with + and the country code.',
+  dateOfBirth: 'Date of birth',
+  advanceMethod: 'Advance paid by',
+  advanceCaption: 'advance to take now',
+  confirm: 'Confirm booking',
+  booked: 'Booked, and the advance is recorded',
+};

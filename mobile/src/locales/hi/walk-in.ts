@@ -1,3 +1,24 @@
 import type { walkIn as english } from '../en/walk-in';
 
-export const walkIn: typeof english = {};
+export const walkIn: typeof english = {
+  steps: {
+    dates: 'वॉक-इन बुकिंग',
+    vehicle: 'बाइक चुनें',
+    gear: 'सामान जोड़ें',
+    renter: 'ग्राहक और एडवांस',
+  },
+  subtitle: 'काउंटर पर या फ़ोन पर आए ग्राहक के लिए',
+  chooseDates: 'पहले पिकअप का दिन चुनें, फिर वापसी का।',
+  noLeadTime: 'काउंटर की बुकिंग अभी से शुरू हो सकती है।',
+  chooseVehicle: 'उपलब्ध बाइकों में से एक चुनें।',
+  daysWithGst: { one: '%{count} दिन, GST सहित', other: '%{count} दिन, GST सहित' },
+  noGear: { title: 'कैटलॉग में कोई सामान नहीं है', message: 'सिर्फ़ बाइक के साथ आगे बढ़ें।' },
+  name: 'लाइसेंस पर लिखा नाम',
+  phone: 'मोबाइल नंबर',
+  phoneHint: 'विदेशी नंबर को + और देश के कोड से शुरू करें।',
+  dateOfBirth: 'जन्म तिथि',
+  advanceMethod: 'एडवांस का माध्यम',
+  advanceCaption: 'एडवांस अभी लें',
+  confirm: 'बुकिंग पक्की करें',
+  booked: 'बुकिंग हो गई और एडवांस दर्ज हो गया',
+};

@@ -1,0 +1,48 @@
+import { countRentalDays, getRidePeriod, toIsoString } from '@zoji/core';
+import type { AvailableGearItem, Booking } from '@zoji/core/contract';
+import type { ReactNode } from 'react';
+
+import { useGear } from '@/api-client/gear';
+import { QueryView } from '@/components/common/query-view';
+import { GearPicker } from '@/components/gear/gear-picker';
+
+import { RowsSkeleton } from './editor-skeletons';
+import type { ChangeDraft } from './use-change-draft';
+
+export function GearEditor({
+  booking,
+  draft,
+}: {
+  booking: Booking;
+  draft: ChangeDraft;
+}): ReactNode {
+  const bookedRide = getRidePeriod(booking);
+  const ride = draft.ride ?? bookedRide;
+  const isWithinBookedRide = ride.start >= bookedRide.start && ride.end <= bookedRide.end;
+  const gearQuery = useGear({
+    from: toIsoString(ride.start),
+    to: toIsoString(ride.end),
+    excludeBookingId: booking.id,
+  });
+
+  /** An item on the booking keeps its rate, and its quantity for the booked period. */
+  function applyBookedTerms(item: AvailableGearItem): AvailableGearItem {
+    const line = booking.gear.find(({ gearItemId }) => gearItemId === item.id);
+    if (!line) return item;
+    const available = isWithinBookedRide ? Math.max(item.available, line.qty) : item.available;
+    return { ...item, name: line.name, dayRate: line.dayRate, available };
+  }
+
+  return (
+    <QueryView query={gearQuery} skeleton={<RowsSkeleton />}>
+      {(items) => (
+        <GearPicker
+          items={items.map(applyBookedTerms)}
+          value={draft.gear}
+          days={countRentalDays(ride)}
+          onChange={(gear) => draft.updateDraft({ gear })}
+        />
+      )}
+    </QueryView>
+  );
+}
