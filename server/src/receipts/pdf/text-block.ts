@@ -19,8 +19,6 @@ export interface Column {
 
 const LINE_HEIGHT = 1.5;
 const BASELINE_OFFSET = 1.1;
-/** Scripts whose glyphs are joined or reordered, so that copying them needs the source text. */
-const SHAPED_SCRIPTS = /[\u0600-\u0dff]/;
 
 function selectFont(pdf: Pdf, { family }: TextRun, { weight, size }: TextStyle): Pdf {
   return pdf.font(getFontPath(family, weight), size);
@@ -59,13 +57,21 @@ export function measureTextHeight(pdf: Pdf, text: string, style: TextStyle, widt
   return wrapText(pdf, text, style, width).length * style.size * LINE_HEIGHT;
 }
 
+/** Readers position a span by the transform at its end, so that must be the one of its glyphs. */
+function endSpan(pdf: Pdf): void {
+  const flipYAxis = (): Pdf => pdf.transform(1, 0, 0, -1, 0, pdf.page.height);
+  flipYAxis();
+  pdf.endMarkedContent();
+  flipYAxis();
+}
+
 function drawRun(pdf: Pdf, run: TextRun, style: TextStyle, x: number, baseline: number): void {
-  const isShaped = SHAPED_SCRIPTS.test(run.text);
-  if (isShaped) pdf.markContent('Span', { actual: run.text });
+  // Shaped glyphs do not map back to characters, so copy and search need the source text.
+  if (run.isShaped) pdf.markContent('Span', { actual: run.text });
   selectFont(pdf, run, style)
     .fillColor(style.color)
     .text(run.text, x, baseline, { lineBreak: false, baseline: 'alphabetic' });
-  if (isShaped) pdf.endMarkedContent();
+  if (run.isShaped) endSpan(pdf);
 }
 
 /** Draws wrapped text with its top at `top`, and returns the y coordinate of its bottom. */

@@ -5,9 +5,12 @@ import { findFontFamily, type FontFamily, PRIMARY_FAMILY } from './fonts';
 export interface TextRun {
   text: string;
   family: FontFamily;
+  /** True for Arabic and Indic scripts, whose glyphs are joined and reordered. */
+  isShaped: boolean;
 }
 
 const RIGHT_TO_LEFT_FAMILY: FontFamily = 'Noto Sans Arabic';
+const SHAPED_SCRIPTS = /[\u0600-\u0dff]/;
 /** Control and format characters, except the joiners that select a letter's form. */
 const INVISIBLE_CHARACTERS = /(?!\u200c|\u200d)[\p{Cc}\p{Default_Ignorable_Code_Point}]/gu;
 
@@ -53,10 +56,12 @@ export function splitRuns(line: string): TextRun[] {
   for (const grapheme of splitGraphemes(line)) {
     const family = findFontFamily(grapheme);
     const run: TextRun = family
-      ? { text: grapheme, family }
-      : { text: formatCodePoints(grapheme), family: PRIMARY_FAMILY };
+      ? { text: grapheme, family, isShaped: SHAPED_SCRIPTS.test(grapheme) }
+      : { text: formatCodePoints(grapheme), family: PRIMARY_FAMILY, isShaped: false };
     const previous = runs.at(-1);
-    if (previous?.family === run.family) previous.text += run.text;
+    // A run is shaped by the rules of its first script, so Devanagari cannot share one with Latin.
+    const isContinuation = previous?.family === run.family && previous.isShaped === run.isShaped;
+    if (isContinuation) previous.text += run.text;
     else runs.push(run);
   }
   return toVisualOrder(runs);
