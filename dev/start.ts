@@ -49,13 +49,14 @@ async function readFreePort(variable: string, defaultPort: number, host: string)
 
 function spawnExpo(port: number, apiUrl: string, lanAddress: string | undefined): ChildProcess {
   const hostOption = lanAddress ? '--lan' : '--localhost';
-  const expoArguments = ['start', 'dev', hostOption, '--port', String(port)];
+  const expoArguments = ['start', hostOption, '--port', String(port)];
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     env: {
       ...process.env,
       EXPO_PUBLIC_API_URL: apiUrl,
       REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
     },
+    cwd: 'dev',
     stdio: 'inherit',
   });
 }

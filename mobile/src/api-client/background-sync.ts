@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 
 import { updateSessionUser, useSessionUser } from '@/services/session';
 
-import { useMyBookings } from './bookings';
 import { useGear } from './gear';
 import { useApi } from './provider';
 import { useSettings } from './settings';
@@ -23,13 +22,11 @@ function useUserRefresh(): void {
   });
 }
 
-/** Keeps everything that must open offline on the device, whichever screens have been visited. */
+/** Keeps the user and the catalogue fresh on the device, whichever screens have been visited. */
 export function BackgroundSync(): null {
   useUserRefresh();
   useSettings();
   useVehicles();
   useGear();
-  useMyBookings('upcoming');
-  useMyBookings('active');
   return null;
 }

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 function resolveApiUrl(): string {
   // Metro inlines this value and caches the result, so an export with a new value needs `--clear`.
-  const configuredUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;
+  const configuredUrl = process.env.EXPO_PUBLIC_API_URL;
   if (configuredUrl) return configuredUrl.replace(/\/+$/, '');
   if (Platform.OS === 'web') return window.location.origin;
   throw new Error(

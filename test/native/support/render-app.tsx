@@ -1,5 +1,5 @@
 import { jest } from '@jest/globals';
-import { act, cleanup } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 import { DeviceEventEmitter } from 'react-native';
@@ -8,7 +8,7 @@ import { AppProviders } from '@/runtime/app-providers';
 import type { PaymentGateway } from '@/services/payment-gateway';
 import type { Session } from '@/services/session';
 
-import { device, getNetworkState } from './device';
+import { device, getNetworkState, storeSession } from './device';
 
 interface RenderAppOptions {
   url?: string;
@@ -19,11 +19,8 @@ interface RenderAppOptions {
 
 /** Starts the real app at `url`. A second call in one test is a restart on the same device. */
 export function renderApp({ url = '/', session, paymentGateway }: RenderAppOptions = {}) {
-  cleanup();
-  if (session) {
-    const { token, user } = session;
-    device.secureStore.set('zoji.session', JSON.stringify({ token, user }));
-  }
+  device.runningApp?.unmount();
+  if (session) storeSession(session);
   const app = renderRouter('mobile/src/app', {
     initialUrl: url,
     wrapper: ({ children }: PropsWithChildren) => (
@@ -32,6 +29,7 @@ export function renderApp({ url = '/', session, paymentGateway }: RenderAppOptio
   });
   // renderRouter installs fake timers, under which waits end before a real server can answer.
   jest.useRealTimers();
+  device.runningApp = app;
   return app;
 }
 

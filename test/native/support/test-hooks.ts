@@ -2,7 +2,7 @@ import { afterAll, afterEach, beforeEach, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 import { device } from './device';
 import { hub } from './hub';
@@ -16,7 +16,8 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
+  device.runningApp = null;
   device.isOffline = false;
   onlineManager.setOnline(true);
   await hub.setClock(null);
