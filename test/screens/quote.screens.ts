@@ -1,0 +1,71 @@
+import type { Account } from '../support/hub';
+import { defineScreen, expect, type ScreenFixtures } from './support/define-screen';
+import { getHubDate, openSampleVehicle } from './support/sample-trip';
+
+async function openSampleQuote(fixtures: ScreenFixtures, session?: Account) {
+  fixtures.guard.allowHttpStatus(400, 409);
+  const sample = await openSampleVehicle(fixtures, session);
+  await sample.flow.openQuote(...sample.dates, ['Riding jacket']);
+  return sample;
+}
+
+defineScreen('quote', async (fixtures) => {
+  const { flow } = await openSampleQuote(fixtures);
+  await expect(flow.getTestId('price-total')).toBeVisible();
+});
+
+defineScreen('quote-checklist', async (fixtures) => {
+  const { page, t } = fixtures;
+  const { flow } = await openSampleQuote(fixtures);
+  await page.getByRole('checkbox').first().check();
+  await page.getByRole('checkbox').last().check();
+  await flow.getButton(t('quote.book')).click();
+  await expect(flow.getText(t('quote.checklist.required'))).toBeInViewport();
+});
+
+defineScreen('quote-under-age', async (fixtures) => {
+  const { hub, t } = fixtures;
+  const minor = await hub.createRenter({ dateOfBirth: await getHubDate(hub, -17 * 365) });
+  const { flow } = await openSampleQuote(fixtures, minor);
+  await expect(flow.getText(t('errors.api.under_age'))).toBeVisible();
+});
+
+defineScreen('quote-price-changed', async (fixtures) => {
+  const { flow, vehicle, staff } = await openSampleQuote(
+    fixtures,
+    await fixtures.hub.createRenter(),
+  );
+  await staff.api.request('PATCH /staff/vehicles/:id', {
+    params: { id: vehicle.id },
+    body: { dayRate: 160_000 },
+  });
+  await flow.bookQuote();
+  await expect(flow.getText(fixtures.t('quote.refusal.priceTitle'))).toBeVisible();
+});
+
+defineScreen('quote-clash', async (fixtures) => {
+  const { flow, takeDates } = await openSampleQuote(fixtures, await fixtures.hub.createRenter());
+  await takeDates();
+  await flow.bookQuote();
+  await flow.waitForCalendar();
+  await expect(flow.getText(fixtures.t('errors.api.vehicle_unavailable'))).toBeVisible();
+});
+
+defineScreen('quote-stale-dates', async (fixtures) => {
+  const { page, hub, t } = fixtures;
+  const { flow } = await openSampleQuote(fixtures);
+  await hub.setClock(await hub.getHubInstant(5, '09:00'));
+  await page.reload();
+  await expect(flow.getText(t('quote.refusal.datesTitle'))).toBeVisible();
+});
+
+defineScreen('quote-offline', async (fixtures) => {
+  const { flow } = await openSampleQuote(fixtures);
+  await fixtures.network.goOffline();
+  await expect(flow.getText(fixtures.t('quote.offline'))).toBeVisible();
+});
+
+defineScreen('quote-empty', async ({ page, openApp, t }) => {
+  await openApp('/booking/quote');
+  await expect(page.getByText(t('quote.empty.title'))).toBeVisible();
+});
