@@ -40,7 +40,7 @@ async function startDevelopmentServer(): Promise<void> {
     clock: standIns.clock.getTime,
     databaseUrl: DATABASE_URL,
     logger: createLogger('warn'),
-    limits: { ...DEFAULT_LIMITS, requestsPerAddress: null },
+    limits: DEFAULT_LIMITS,
     codeSecret: randomBytes(32).toString('hex'),
   });
 

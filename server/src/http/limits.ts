@@ -20,7 +20,7 @@ export interface Limits {
   codeResend: RateLimit;
   codesPerPhone: RateLimit;
   codesPerAddress: RateLimit;
-  /** Null disables the limit. */
+  /** A limit on all API requests, which the production entry sets. Null disables it. */
   requestsPerAddress: RateLimit | null;
   maxHoldsPerDay: number;
 }
@@ -31,7 +31,7 @@ export const DEFAULT_LIMITS: Limits = {
   codeResend: { points: 1, duration: SIGN_IN_RESEND_SECONDS },
   codesPerPhone: { points: 5, duration: 60 * 60 },
   codesPerAddress: { points: 100, duration: 60 * 60 },
-  requestsPerAddress: { points: 3000, duration: 60 },
+  requestsPerAddress: null,
   maxHoldsPerDay: 20,
 };
 

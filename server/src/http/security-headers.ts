@@ -23,7 +23,7 @@ export const mapPageHeaders: RequestHandler = contentSecurityPolicy({
     defaultSrc: ["'none'"],
     scriptSrc: ["'unsafe-inline'"],
     styleSrc: ["'unsafe-inline'"],
-    imgSrc: ['data:'],
+    fontSrc: ['data:'],
     frameAncestors: ["'self'"],
   },
 });

@@ -72,7 +72,7 @@ export function setUpTestServer(
       paymentProvider: server.provider,
       clock: clock.getTime,
       logger: createLogger('error'),
-      limits: { ...DEFAULT_LIMITS, requestsPerAddress: null },
+      limits: DEFAULT_LIMITS,
       codeSecret: 'test-secret',
       ...contextOptions,
     });
