@@ -14,7 +14,7 @@ const SERVER_LAYERS = [
   ['payments', 'availability'],
   ['receipts'],
   ['bookings'],
-  ['counter', 'account', 'support', 'catalogue', 'changes', 'reports'],
+  ['counter', 'account', 'support', 'catalogue', 'changes', 'reports', 'timeline'],
 ].map((layer) => layer.map((feature) => `server/src/${feature}`));
 
 function buildLayerZones(layers) {

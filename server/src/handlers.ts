@@ -9,6 +9,7 @@ import { photoHandlers } from './photos/routes';
 import { receiptHandlers } from './receipts/routes';
 import { reportHandlers } from './reports/routes';
 import { settingsHandlers } from './settings/routes';
+import { timelineHandlers } from './timeline/routes';
 
 /** The type check fails here if a route of the contract has no handler. */
 export const handlers: RouteHandlers = {
@@ -22,4 +23,5 @@ export const handlers: RouteHandlers = {
   ...receiptHandlers,
   ...reportHandlers,
   ...settingsHandlers,
+  ...timelineHandlers,
 };

@@ -17,3 +17,4 @@ export * from './reports';
 export * from './route-definition';
 export * from './routes';
 export * from './settings';
+export * from './timeline';

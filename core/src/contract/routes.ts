@@ -11,6 +11,7 @@ import { quoteRoutes } from './quotes';
 import { receiptRoutes } from './receipts';
 import { reportRoutes } from './reports';
 import { settingsRoutes } from './settings';
+import { timelineRoutes } from './timeline';
 
 /** Every route of the API, keyed by "METHOD /path". */
 export const routes = {
@@ -25,6 +26,7 @@ export const routes = {
   ...receiptRoutes,
   ...reportRoutes,
   ...settingsRoutes,
+  ...timelineRoutes,
 };
 
 export type Routes = typeof routes;

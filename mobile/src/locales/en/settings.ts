@@ -1,1 +1,51 @@
-export const settings = {};
+export const settings = {
+  title: 'Hub settings',
+  hub: {
+    title: 'Pickup hub',
+    name: 'Hub name',
+    address: 'Address',
+    pin: 'Map pin',
+    pinHint: 'Press and hold the hub in a maps app, then paste its coordinates here.',
+    invalidPin:
+      'Enter latitude, then longitude, such as 34.0722, 74.8237. A short link has neither.',
+    outsideMap:
+      'This pin is outside the app’s map of Srinagar, so renters will see only the address. Check that latitude comes first.',
+  },
+  support: {
+    title: 'Support',
+    phone: 'Support phone',
+    invalidPhone: 'Enter a mobile number, or a landline with its area code',
+    hours: 'Support hours',
+    hoursHint: 'Chat is closed outside these hours.',
+    invalidHours: 'Enter 24-hour times within one day, such as 08:00–22:00',
+  },
+  notice: {
+    title: 'Notice for renters',
+    text: 'Notice',
+    placeholder: 'A closed pass, a permit to bring…',
+    from: 'First day',
+    to: 'Last day',
+    hint: 'Shown on Browse and Quote on these days, and to anyone planning a ride on them.',
+    remove: 'Remove notice',
+  },
+  tax: {
+    title: 'Tax',
+    rate: 'GST rate',
+    rateHint: 'For new bookings. Existing ones keep their rate.',
+    gstin: 'GSTIN',
+    invalidGstin: 'Enter the 15 characters on your GST certificate',
+    serviceCode: 'Service code (SAC)',
+    invalidServiceCode: 'Enter 4 to 8 digits',
+    incomplete: 'Enter both the GSTIN and the service code, or neither',
+    hint: 'With both filled in, new receipts carry the tax details. Ask your accountant to confirm the rate and code.',
+  },
+  terms: {
+    title: 'Fixed terms',
+    advance: 'Advance',
+    advanceValue: '%{percent}% of the total',
+    freeCancellation: 'Free cancellation',
+    freeCancellationValue: 'Until %{hours} hours before pickup',
+    hubHours: 'Pickup and return hours',
+    hint: 'These are the same for every booking and can’t be changed here.',
+  },
+};

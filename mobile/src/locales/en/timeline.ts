@@ -1,1 +1,27 @@
-export const timeline = {};
+export const timeline = {
+  title: 'Fleet timeline',
+  earlier: 'Earlier days',
+  later: 'Later days',
+  goToDate: 'Go to a date',
+  search: 'Find a vehicle',
+  closeSearch: 'Close search',
+  vehicleCount: { one: '%{count} vehicle', other: '%{count} vehicles' },
+  legend: 'Legend',
+  outdated: 'Couldn’t refresh. This may be out of date.',
+  kind: {
+    confirmed: 'Booked',
+    picked_up: 'On the road',
+    overdue: 'Overdue',
+    held: 'On hold',
+    returned: 'Returned',
+    block: 'Blocked',
+  },
+  buffer: 'Service buffer',
+  gap: {
+    label: '%{vehicle}, %{date}: book or block',
+    book: 'Book from this day',
+    block: 'Block from this day',
+    partial: 'Part of this day is kept for service between rides.',
+    booked: 'This day is kept for service between rides.',
+  },
+};
