@@ -31,12 +31,19 @@ const VEHICLE_EARNINGS_SQL = `
     FROM (${LEDGER_SQL}) ledger
     WHERE ${buildEnumCheck('type', TAKINGS_TYPES)}
     GROUP BY 1
-  ), ridden AS (
-    SELECT "vehicleId" AS id, sum(greatest(
-      least(coalesce("returnedAt", $3), $2) - greatest("pickedUpAt", $1), INTERVAL '0'
-    )) AS duration
+  ), ride AS (
+    SELECT id, "vehicleId", "pickedUpAt", "occupiedFrom", "returnedAt"
     FROM booking
     WHERE "pickedUpAt" IS NOT NULL AND ${ON_ROAD_PERIOD_SQL} && tstzrange($1, $2)
+  ), segment ("vehicleId", "startedAt", "endedAt") AS (
+    SELECT "vehicleId", greatest("pickedUpAt", "occupiedFrom"), coalesce("returnedAt", $3) FROM ride
+    UNION ALL
+    SELECT swap."vehicleId", greatest("pickedUpAt", swap."occupiedFrom"), swap."returnedAt"
+    FROM ride JOIN vehicle_swap swap ON swap."bookingId" = ride.id
+  ), ridden AS (
+    SELECT "vehicleId" AS id, sum(least("endedAt", $2) - greatest("startedAt", $1)) AS duration
+    FROM segment
+    WHERE greatest("startedAt", $1) < least("endedAt", $2)
     GROUP BY 1
   )
   SELECT id, model, plate, coalesce(earned.amount, 0)::float8 AS earnings,
@@ -63,7 +70,7 @@ export function loadLedgerTotals(manager: EntityManager, bounds: Bounds): Promis
   return manager.query(LEDGER_TOTALS_SQL, bounds);
 }
 
-/** A ride still under way counts as on the road until `now`. */
+/** A ride counts for each vehicle that it used, and until `now` while it is under way. */
 export function loadVehicleEarnings(
   manager: EntityManager,
   bounds: Bounds,

@@ -42,3 +42,13 @@ export async function deleteAllBookings() {
     TRUNCATE vehicle, receipt_series CASCADE;
     ALTER TABLE receipt ENABLE TRIGGER receipt_immutable`);
 }
+
+export async function createWalkIn(staff, trip, advanceMethod: string) {
+  const renter = { name: 'Sample renter A', dateOfBirth: '1990-01-01', phone: '+919700000001' };
+  return (
+    await staff
+      .post('/staff/bookings')
+      .send({ ...trip, ...renter, advanceMethod })
+      .expect(200)
+  ).body;
+}
