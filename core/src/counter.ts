@@ -62,6 +62,14 @@ export function calculateAmountToCollect(booking: CounterAmounts): number {
     : calculateExtensionDue(booking);
 }
 
+export function findDepositRefusal(
+  { depositReturned, notes }: { depositReturned: number; notes: string },
+  depositCollected: number,
+): 'deposit_exceeded' | 'note_required' | null {
+  if (depositReturned > depositCollected) return 'deposit_exceeded';
+  return depositReturned < depositCollected && notes === '' ? 'note_required' : null;
+}
+
 /** Whether `ride` is overdue or was returned late, and its service buffer covers `pickupAt`. */
 export function isDelayingPickup(ride: Occupancy, pickupAt: number, now: number): boolean {
   const isLate = isOverdue(ride, now) || (ride.returnedAt ?? 0) > ride.returnAt;

@@ -1,14 +1,14 @@
 import { isLicenceSufficient } from '@zoji/core';
 import type { Booking, ErrorBody, Parsed, User } from '@zoji/core/contract';
 
-import { assertStatus } from '../bookings/booking-guards';
 import { loadBooking } from '../bookings/load-bookings';
 import { withBookingLocks } from '../bookings/locking';
 import type { ServerContext } from '../context';
 import { BookingEntity } from '../db/entities/booking';
 import { CounterRecordEntity } from '../db/entities/counter-record';
+import { ApiError } from '../http/api-error';
 import { createCounterError } from './counter-error';
-import { findPickupRefusal } from './pickup-refusal';
+import { assertReadyForPickup } from './pickup-guards';
 
 type PickupInput = Parsed<'POST /staff/bookings/:id/pickup', 'body'>;
 
@@ -39,9 +39,13 @@ export function previewPickup(
   bookingId: string,
 ): Promise<{ refusal: ErrorBody | null }> {
   return withBookingLocks(context, bookingId, async (scope) => {
-    assertStatus(scope.booking, ['confirmed']);
-    const refusal = await findPickupRefusal(scope, staff);
-    return { refusal: refusal?.body ?? null };
+    try {
+      await assertReadyForPickup(scope, staff);
+      return { refusal: null };
+    } catch (error) {
+      if (error instanceof ApiError) return { refusal: error.body };
+      throw error;
+    }
   });
 }
 
@@ -53,9 +57,7 @@ export async function recordPickup(
 ): Promise<Booking> {
   await withBookingLocks(context, bookingId, async (scope) => {
     const { manager, booking, now } = scope;
-    assertStatus(booking, ['confirmed']);
-    const refusal = await findPickupRefusal(scope, staff);
-    if (refusal) throw refusal;
+    await assertReadyForPickup(scope, staff);
     assertPickupInput(booking, input);
 
     const { odometerKm, fuelPercent, ...record } = input;

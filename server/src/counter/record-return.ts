@@ -1,4 +1,10 @@
-import { calculateExtensionDue, type GearSelection, SERVICE_BUFFER_MS, sumBy } from '@zoji/core';
+import {
+  calculateExtensionDue,
+  findDepositRefusal,
+  type GearSelection,
+  SERVICE_BUFFER_MS,
+  sumBy,
+} from '@zoji/core';
 import type { Booking, CounterRecord, Parsed, User } from '@zoji/core/contract';
 
 import { assertStatus } from '../bookings/booking-guards';
@@ -50,13 +56,14 @@ function assertReturnAmounts(
   depositCollected: number,
   extensionDue: number,
 ): void {
-  if (input.depositReturned > depositCollected) {
+  const depositRefusal = findDepositRefusal(input, depositCollected);
+  if (depositRefusal === 'deposit_exceeded') {
     throw createCounterError(
       'deposit_exceeded',
       `depositReturned is ${input.depositReturned}; only ${depositCollected} paise was collected.`,
     );
   }
-  if (input.depositReturned < depositCollected && input.notes === '') {
+  if (depositRefusal === 'note_required') {
     throw createCounterError(
       'note_required',
       `notes is required, because ${depositCollected - input.depositReturned} paise of the deposit is kept.`,
