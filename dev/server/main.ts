@@ -24,8 +24,10 @@ const LOCAL_ORIGIN = /^http:\/\/(localhost|(127|10|172|192)(\.\d+){3})(:\d+)?$/;
 
 async function seedSampleData(context: ServerContext, standIns: StandIns): Promise<void> {
   console.log('Adding the sample data…');
-  for (const login of TEST_LOGINS) await insertUser(context, login);
-  await seedBookings(context, standIns, await seedCatalogue(context));
+  const [staffLogin, renterLogin] = TEST_LOGINS;
+  const staff = await insertUser(context, staffLogin);
+  await insertUser(context, renterLogin);
+  await seedBookings(context, standIns, await seedCatalogue(context), staff);
 }
 
 async function startDevelopmentServer(): Promise<void> {

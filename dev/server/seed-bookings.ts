@@ -1,71 +1,65 @@
-import { addHubDays, DAY_MS, toHubDate, toInstant, toIsoString } from '@zoji/core';
+import { addHubDays, toHubDate } from '@zoji/core';
 import type { User } from '@zoji/core/contract';
-import { createOrder } from '@zoji/server/bookings/create-order';
-import { holdBooking } from '@zoji/server/bookings/hold-booking';
-import { loadReconciledBooking } from '@zoji/server/bookings/reconcile-orders';
 import { createBlock } from '@zoji/server/catalogue/blocks';
 import type { ServerContext } from '@zoji/server/context';
 
-import {
-  type RelativeTime,
-  SAMPLE_BLOCKS,
-  SAMPLE_BOOKINGS,
-  type SampleBooking,
-} from '../sample-data/schedule';
+import { SAMPLE_BLOCKS, SAMPLE_BOOKINGS } from '../sample-data/schedule';
+import { type BookingEvent, createBookEvent, getVehicleId, type SeedState } from './booking-events';
 import type { StandIns } from './controls';
 import type { SampleCatalogue } from './seed-catalogue';
 import { insertUser } from './seed-users';
 
-interface SeedState extends SampleCatalogue, StandIns {
-  context: ServerContext;
-  today: string;
+const RENTER_LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+
+async function createBookEvents(state: SeedState): Promise<BookingEvent[]> {
+  const events: BookingEvent[] = [];
+  for (const [renterIndex, letter] of RENTER_LETTERS.entries()) {
+    const renter = await insertUser(state.context, {
+      role: 'renter',
+      phone: `+919000000${101 + renterIndex}`,
+      name: `Sample renter ${letter}`,
+      dateOfBirth: `${1978 + renterIndex}-03-12`,
+    });
+    const samples = SAMPLE_BOOKINGS.filter(
+      (_, index) => index % RENTER_LETTERS.length === renterIndex,
+    );
+    events.push(...samples.map((sample) => createBookEvent(state, sample, renter)));
+  }
+  return events;
 }
 
-function getVehicleId({ vehicles }: SeedState, vehicleIndex: number): string {
-  const vehicle = vehicles[vehicleIndex];
-  if (!vehicle) throw new Error(`The sample fleet has no vehicle at index ${vehicleIndex}.`);
-  return vehicle.id;
+function removeEarliestEvent(events: BookingEvent[]): BookingEvent | undefined {
+  return events.sort((first, second) => first.at - second.at).shift();
 }
 
-function resolveTime({ today }: SeedState, [dayOffset, time]: RelativeTime): number {
-  return toInstant(addHubDays(today, dayOffset), time);
+/** Runs every event up to the present in time order, so that receipt numbers follow their dates. */
+async function replayEvents({ clock, now }: SeedState, events: BookingEvent[]): Promise<void> {
+  let event = removeEarliestEvent(events);
+  while (event && event.at <= now) {
+    clock.setTime(event.at);
+    const nextEvent = await event.run();
+    if (nextEvent) events.push(nextEvent);
+    event = removeEarliestEvent(events);
+  }
+  clock.setTime(null);
 }
 
 /** Goes through the server's own actions, with the clock set to when each would have happened. */
-async function seedBooking(state: SeedState, renter: User, sample: SampleBooking): Promise<void> {
-  const { context, clock, paymentProvider, gearItems } = state;
-  const pickupAt = resolveTime(state, sample.pickup);
-  const gear = gearItems.map(({ id, name }) => ({ gearItemId: id, qty: sample.gear?.[name] ?? 0 }));
-
-  clock.setTime(Math.min(Date.now(), pickupAt - 3 * DAY_MS));
-  const hold = await holdBooking(context, renter, {
-    vehicleId: getVehicleId(state, sample.vehicleIndex),
-    pickupAt: toIsoString(pickupAt),
-    returnAt: toIsoString(resolveTime(state, sample.return)),
-    gear: gear.filter((line) => line.qty > 0),
-  });
-  const { orderId } = await createOrder(context, renter, hold.id);
-  await paymentProvider.setOrderStatus(orderId, 'paid');
-  await loadReconciledBooking(context, renter, hold.id);
-}
-
 export async function seedBookings(
   context: ServerContext,
   standIns: StandIns,
   catalogue: SampleCatalogue,
+  staff: User,
 ): Promise<void> {
-  const state: SeedState = { ...catalogue, ...standIns, context, today: toHubDate(Date.now()) };
-
-  for (const [index, sample] of SAMPLE_BOOKINGS.entries()) {
-    const renter = await insertUser(context, {
-      role: 'renter',
-      phone: `+919000000${101 + index}`,
-      name: `Sample renter ${String.fromCharCode('A'.charCodeAt(0) + index)}`,
-      dateOfBirth: `${1980 + index}-03-12`,
-    });
-    await seedBooking(state, renter, sample);
-  }
-  standIns.clock.setTime(null);
+  const now = context.clock();
+  const state: SeedState = {
+    ...catalogue,
+    ...standIns,
+    context,
+    staff,
+    now,
+    today: toHubDate(now),
+  };
 
   for (const block of SAMPLE_BLOCKS) {
     await createBlock(context, {
@@ -75,4 +69,5 @@ export async function seedBookings(
       reason: block.reason,
     });
   }
+  await replayEvents(state, await createBookEvents(state));
 }
