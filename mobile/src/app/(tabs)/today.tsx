@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/common/screen';
-import { TabHeader } from '@/components/common/tab-header';
-import { useTranslation } from '@/context/language-context';
+import { TodayScreen } from '@/components/today/today-screen';
 
 export default function TodayRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.today')} />} />;
+  return <TodayScreen />;
 }

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { Skeleton } from '@/components/common/skeleton';
+import { radius } from '@/constants/spacing';
+
+export function StaffBookingSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton height={176} radius="card" />
+      <Skeleton height={240} radius="card" />
+      <Skeleton height={200} radius="card" />
+    </>
+  );
+}

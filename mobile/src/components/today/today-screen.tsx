@@ -1,0 +1,88 @@
+import { useIsFocused } from '@react-navigation/native';
+import { MAX_NAME_LENGTH, MINUTE_MS, toHubDate } from '@zoji/core';
+import { useRouter } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useHubDay } from '@/api-client/counter';
+import { IconButton } from '@/components/common/icon-button';
+import { OfflineBanner } from '@/components/common/offline-banner';
+import { QueryView } from '@/components/common/query-view';
+import { Row } from '@/components/common/row';
+import { Screen } from '@/components/common/screen';
+import { SearchField } from '@/components/common/search-field';
+import { Skeleton } from '@/components/common/skeleton';
+import { radius } from '@/constants/spacing';
+import { useTranslation } from '@/context/language-context';
+import { useServerNow } from '@/hooks/use-server-now';
+
+import { DayBoard } from './day-board';
+import { DayHeader } from './day-header';
+import { SearchResults } from './search-results';
+
+export function TodayScreen(): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const now = useServerNow(MINUTE_MS);
+  // Undefined follows the server's day, also across midnight.
+  const [selectedDate, setSelectedDate] = useState<string>();
+  const [searchText, setSearchText] = useState('');
+  const dayQuery = useHubDay(selectedDate, useIsFocused());
+  const today = toHubDate(now);
+
+  const header = (
+    <>
+      <DayHeader
+        date={selectedDate ?? today}
+        now={now}
+        onChange={(date) => setSelectedDate(date === today ? undefined : date)}
+      />
+      <Row>
+        <SearchField
+          label={t('counter.search.label')}
+          value={searchText}
+          maxLength={MAX_NAME_LENGTH}
+          onChangeText={setSearchText}
+          style={styles.search}
+        />
+        <IconButton
+          icon="qrcode-scan"
+          variant="primary"
+          size="large"
+          label={t('counter.scan.title')}
+          onPress={() => router.navigate('/staff/scan')}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen wide header={header} onRefresh={dayQuery.refetch}>
+      <OfflineBanner message={t('counter.offline')} />
+      {searchText.trim() === '' ? (
+        <QueryView query={dayQuery} skeleton={<DaySkeleton />}>
+          {(day) => <DayBoard day={day} now={now} />}
+        </QueryView>
+      ) : (
+        <SearchResults text={searchText.trim()} />
+      )}
+    </Screen>
+  );
+}
+
+function DaySkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton height={68} radius="card" />
+      <Skeleton height={44} radius="pill" />
+      <Skeleton width={96} height={24} />
+      <Skeleton height={100} radius="card" />
+      <Skeleton height={100} radius="card" />
+      <Skeleton height={100} radius="card" />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { flex: 1 },
+});
