@@ -3,12 +3,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native';
+import { Asset } from 'expo-asset';
 
 import { device } from './device';
 import { hub } from './hub';
 
 // Screens wait for a real server.
 configure({ asyncUtilTimeout: 20_000 });
+
+// jest-expo's mock of the download leaves `localUri` undefined, where a phone sets a file URI.
+jest.spyOn(Asset.prototype, 'downloadAsync').mockImplementation(async function (this: Asset) {
+  return Object.assign(this, { downloaded: true, localUri: 'file:///cache/asset' });
+});
 
 beforeEach(() => {
   // Responses and timers update state at any moment, so they cannot all be wrapped in act().
