@@ -62,7 +62,7 @@ export function PaymentMethodPicker(): ReactNode {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '48%',
+    flexBasis: '40%',
     padding: spacing.md,
     borderWidth: 1.5,
     borderRadius: radius.lg,

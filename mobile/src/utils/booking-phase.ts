@@ -1,4 +1,4 @@
-import { getEffectiveStatus, isOverdue, toHubDate, type BookingStatus } from '@zoji/core';
+import { getEffectiveStatus, isNoShow, isOverdue, type BookingStatus } from '@zoji/core';
 import type { Booking } from '@zoji/core/contract';
 
 import type { AwaitedPayment } from '@/services/awaited-payment';
@@ -37,12 +37,11 @@ export function getBookingPhase(
   now: number,
   awaitedPayment: AwaitedPayment | null,
 ): BookingPhase {
-  // Only the server may expire a hold that was paid for: it can be confirmed while we are offline.
+  // Only the server may expire a hold that was paid for: it may be confirmed while offline.
   if (booking.status === 'held' && isPaymentAwaited(booking, awaitedPayment)) return 'confirming';
 
   const status = getEffectiveStatus(booking, now);
   if (status === 'cancelled' || status === 'expired') return getEndedPhase(booking, status);
   if (isOverdue(booking, now)) return 'overdue';
-  const isPickupDayOver = toHubDate(now) > toHubDate(Date.parse(booking.pickupAt));
-  return status === 'confirmed' && isPickupDayOver ? 'pickup_missed' : status;
+  return isNoShow(booking, now) ? 'pickup_missed' : status;
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS, toHubDate } from '@zoji/core';
+import { HOUR_MS, isPickupDue, MINUTE_MS, SECOND_MS, toHubDate } from '@zoji/core';
 import type { Booking } from '@zoji/core/contract';
 
 import type { AwaitedPayment } from '@/services/awaited-payment';
@@ -12,9 +12,8 @@ const FAST_POLLING_WINDOW_MS = MINUTE_MS;
 const POLLING_WINDOW_MS = HOUR_MS;
 
 function isHandoverDay(booking: Booking, now: number): boolean {
-  const isToday = (instant: string): boolean => toHubDate(Date.parse(instant)) === toHubDate(now);
-  if (booking.status === 'confirmed') return isToday(booking.pickupAt);
-  return booking.status === 'picked_up' && isToday(booking.returnAt);
+  const isReturnDay = toHubDate(Date.parse(booking.returnAt)) === toHubDate(now);
+  return isPickupDue(booking, now) || (booking.status === 'picked_up' && isReturnDay);
 }
 
 /** A booking is polled only while a payment, a refund or a handover is about to change it. */

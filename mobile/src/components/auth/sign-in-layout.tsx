@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BrandMark } from '@/components/art/brand-mark';
 import { Screen } from '@/components/common/screen';
 import { StackHeader } from '@/components/common/stack-header';
 import { Text } from '@/components/common/text';
 import { spacing } from '@/constants/spacing';
+import { useTheme } from '@/context/theme-context';
 
 import { SavedQuoteCard } from './saved-quote-card';
 import type { SignInFlow } from './use-sign-in-flow';
@@ -31,9 +33,11 @@ export function SignInLayout({
   onBack,
   children,
 }: SignInLayoutProps): ReactNode {
+  const { colors } = useTheme();
+
   return (
     <Screen header={<StackHeader onBack={onBack} />} footer={footer}>
-      {isForQuote && <SavedQuoteCard />}
+      {isForQuote ? <SavedQuoteCard /> : <BrandMark size={64} color={colors.text} />}
       <View style={styles.titles}>
         <Text variant="display" role="heading">
           {title}

@@ -1,3 +1,4 @@
+import { calculateExtensionDue } from '@zoji/core';
 import type { Booking } from '@zoji/core/contract';
 import type { ReactNode } from 'react';
 
@@ -12,7 +13,7 @@ export function ReturnChecklist({ booking }: { booking: Booking }): ReactNode {
   const { counterRecord } = booking;
 
   if (!counterRecord) return null;
-  const amountDue = booking.balance - counterRecord.balanceCollected;
+  const amountDue = calculateExtensionDue(booking);
   return (
     <Card>
       <SectionTitle title={t('bookings.atReturn.title')} />
