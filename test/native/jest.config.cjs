@@ -5,6 +5,8 @@ const androidPreset = require('jest-expo/android/jest-preset');
 
 const ROOT_DIRECTORY = path.dirname(require.resolve('../../package.json'));
 const BABEL_CONFIG = require.resolve('../../mobile/babel.config.js');
+// Metro implements import() itself, so the app's Babel preset leaves it untransformed.
+const BABEL_PLUGINS = ['@babel/plugin-transform-dynamic-import'];
 const SOURCE_PATTERN = '\\.[jt]sx?$';
 
 function createProject({ watchPlugins, ...preset }) {
@@ -15,7 +17,7 @@ function createProject({ watchPlugins, ...preset }) {
     roots: ['<rootDir>/test/native'],
     transform: {
       ...preset.transform,
-      [SOURCE_PATTERN]: [transformer, { caller, configFile: BABEL_CONFIG }],
+      [SOURCE_PATTERN]: [transformer, { caller, configFile: BABEL_CONFIG, plugins: BABEL_PLUGINS }],
     },
     moduleNameMapper: {
       ...preset.moduleNameMapper,

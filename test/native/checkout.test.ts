@@ -1,0 +1,99 @@
+import { expect, jest, test } from '@jest/globals';
+import { fireEvent, screen } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+
+import type { PaymentGateway } from '@/services/payment-gateway';
+
+import { createLocalPaymentGateway } from '../stand-ins/local-payment-gateway';
+import { createBookingScenarios } from '../support/booking-scenarios';
+import { createPhoneNumber } from '../support/insert-account';
+import { hub } from './support/hub';
+import { pressButton } from './support/press-button';
+import { renderApp } from './support/render-app';
+
+async function signIn(phone: string) {
+  fireEvent.changeText(await screen.findByLabelText('Mobile number'), phone);
+  await pressButton('Send code');
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), await hub.getSmsCode(phone));
+}
+
+async function renderHold(paymentGateway?: PaymentGateway) {
+  const { renter, createHeld } = await createBookingScenarios(hub);
+  renderApp({ url: `/booking/${(await createHeld()).id}`, session: renter, paymentGateway });
+}
+
+test('a guest books from Browse to the pass', async () => {
+  await hub.setClock('2027-06-01T09:00:00+05:30');
+  const vehicle = await hub.createVehicle({ type: 'dualsport' });
+  const jacket = await hub.createGear();
+  const paymentGateway = createLocalPaymentGateway(hub);
+  renderApp({ paymentGateway });
+
+  fireEvent.press(await screen.findByText('Dual-sport'));
+  fireEvent.press(await screen.findByText(vehicle.model));
+  await pressButton(/^Thursday 10 June, Free/);
+  await pressButton(/^Sunday 13 June/);
+  await pressButton('Add gear');
+  await pressButton(`Add ${jacket.name}`);
+  await pressButton('Continue');
+  for (const checkbox of await screen.findAllByRole('checkbox')) fireEvent.press(checkbox);
+  await pressButton('Book');
+  await signIn(createPhoneNumber());
+  fireEvent.changeText(await screen.findByLabelText('Full name'), 'Sample renter A');
+  fireEvent.changeText(screen.getByLabelText('Date of birth'), '20/04/1995');
+  await pressButton('Continue');
+  await pressButton('Book');
+
+  expect(await screen.findByText('Booking confirmed')).toBeOnTheScreen();
+  expect(screen.getByTestId('booking-qr')).toBeOnTheScreen();
+  expect(paymentGateway.presentedOrders).toMatchObject([{ amount: 146_000 }]);
+});
+
+test('a failed payment keeps the hold', async () => {
+  await renderHold(createLocalPaymentGateway(hub, 'failed'));
+
+  await pressButton('Pay ₹1,460');
+
+  expect(await screen.findByText(/Your bike is still held/)).toBeOnTheScreen();
+});
+
+test('an unknown result is polled until the provider reports it paid', async () => {
+  const paymentGateway = createLocalPaymentGateway(hub, 'unknown');
+  await renderHold(paymentGateway);
+  await pressButton('Pay ₹1,460');
+  await screen.findByText('Confirming payment…');
+
+  await hub.settleOrder(paymentGateway.presentedOrders[0]!.orderId, 'paid', { notify: false });
+
+  expect(await screen.findByText('Booking confirmed')).toBeOnTheScreen();
+});
+
+test('a gateway that rejects counts as an unknown result', async () => {
+  await renderHold({
+    present: () => Promise.reject(new Error('The payment activity was destroyed')),
+  });
+
+  await pressButton('Pay ₹1,460');
+
+  expect(await screen.findByText('Confirming payment…')).toBeOnTheScreen();
+});
+
+test('sign-in succeeds when the secure store cannot be written', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  jest.mocked(SecureStore.setItemAsync).mockRejectedValueOnce(new Error('Keystore unavailable'));
+  renderApp({ url: '/bookings' });
+
+  await pressButton('Booked before? Sign in');
+  await signIn((await hub.createRenter()).user.phone);
+
+  expect(await screen.findByText('No bookings yet')).toBeOnTheScreen();
+  warn.mockRestore();
+});
+
+test('a pass asks for sign-in when the secure store cannot be read', async () => {
+  jest.mocked(SecureStore.getItemAsync).mockRejectedValueOnce(new Error('Could not decrypt'));
+
+  await renderHold();
+
+  expect(await screen.findByText('Sign in to see this booking')).toBeOnTheScreen();
+});
