@@ -114,3 +114,22 @@ test('a booking cancelled by the hub shows its note and the full refund', async 
   await expect(page.getByTestId('ticket')).toContainText('The clutch failed its check');
   await expect(page.getByTestId('refund-amount')).toContainText('Refunded₹1,460');
 });
+
+test('a phone offline since before pickup does not report the pickup as missed', async ({
+  page,
+  hub,
+  openApp,
+  network,
+}) => {
+  const { renter, createConfirmed } = await createBookingScenarios(hub);
+  const booking = await createConfirmed();
+  await openApp(`/booking/${booking.id}`, { session: renter });
+  await expect.poll(() => readStorage(page)).toContain(booking.code);
+
+  await network.disconnectApi();
+  await page.clock.setSystemTime(Date.parse(booking.pickupAt) + DAY_MS);
+  await page.reload();
+
+  await expect(page.getByText('Offline — this is your saved pass')).toBeVisible();
+  await expect(page.getByTestId('ticket')).toContainText('Booking confirmedPickup was');
+});

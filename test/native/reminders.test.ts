@@ -89,3 +89,19 @@ test('a tapped reminder that launches the app opens its pass', async () => {
 
   expect(await screen.findByTestId('booking-qr')).toBeOnTheScreen();
 });
+
+test('a change of vehicle rewrites the reminders', async () => {
+  const { renter, booking } = await renderPassWithReminders();
+  const vehicle = await hub.createVehicle();
+
+  await renter.api.request('POST /bookings/:id/change', {
+    params: { id: booking.id },
+    body: { vehicleId: vehicle.id },
+  });
+  act(() => router.dismissTo('/bookings'));
+
+  await waitFor(() => {
+    const bodies = [...device.notifications.values()].map(({ content }) => content.body);
+    expect(bodies).toEqual(Array(3).fill(expect.stringContaining(vehicle.model)));
+  });
+});

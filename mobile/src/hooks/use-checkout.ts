@@ -33,7 +33,7 @@ export function useCheckout(): Checkout {
     const previous = upcomingBookings?.find((booking) => isSameTrip(booking, quote));
     if (!previous) return undefined;
     const booking = await api.request('GET /bookings/:id', { params: { id: previous.id } });
-    return booking.status === 'confirmed' ? booking : undefined;
+    return booking.status === 'confirmed' && isSameTrip(booking, quote) ? booking : undefined;
   }
 
   function holdTrip(quote: Quote): Promise<Booking> {

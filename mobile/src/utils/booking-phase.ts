@@ -15,6 +15,12 @@ export type BookingPhase =
   | 'no_show'
   | 'late_payment';
 
+interface DeviceState {
+  now: number;
+  awaitedPayment: AwaitedPayment | null;
+  isOffline: boolean;
+}
+
 export function isPaymentAwaited(booking: Booking, payment: AwaitedPayment | null): boolean {
   return (
     payment?.bookingId === booking.id &&
@@ -34,8 +40,7 @@ function getEndedPhase(booking: Booking, status: 'cancelled' | 'expired'): Booki
 
 export function getBookingPhase(
   booking: Booking,
-  now: number,
-  awaitedPayment: AwaitedPayment | null,
+  { now, awaitedPayment, isOffline }: DeviceState,
 ): BookingPhase {
   // Only the server may expire a hold that was paid for: it may be confirmed while offline.
   if (booking.status === 'held' && isPaymentAwaited(booking, awaitedPayment)) return 'confirming';
@@ -43,5 +48,6 @@ export function getBookingPhase(
   const status = getEffectiveStatus(booking, now);
   if (status === 'cancelled' || status === 'expired') return getEndedPhase(booking, status);
   if (isOverdue(booking, now)) return 'overdue';
-  return isNoShow(booking, now) ? 'pickup_missed' : status;
+  // A phone that lost signal before the counter never learns that the pickup took place.
+  return isNoShow(booking, now) && !isOffline ? 'pickup_missed' : status;
 }

@@ -1,4 +1,4 @@
-import { formatBookingCode, formatRupees } from '@zoji/core';
+import { formatBookingCode, formatRupees, isNoShow } from '@zoji/core';
 import type { Booking, Settings } from '@zoji/core/contract';
 
 import type { Translate, TranslationKey } from '@/locales';
@@ -32,11 +32,13 @@ export function formatBookingTiming(
     case 'confirming':
       return t('bookings.timing.checking');
     case 'confirmed':
+    case 'pickup_missed':
+      if (isNoShow(booking, now)) {
+        return t('bookings.timing.pickupWas', { time: formatDateTime(booking.pickupAt) });
+      }
       return untilPickupMs > 0
         ? t('bookings.timing.pickupIn', { duration: formatDuration(untilPickupMs) })
         : t('bookings.timing.pickupNow');
-    case 'pickup_missed':
-      return t('bookings.timing.pickupWas', { time: formatDateTime(booking.pickupAt) });
     case 'picked_up':
       return t('bookings.timing.returnIn', { duration: formatDuration(untilReturnMs) });
     case 'overdue':

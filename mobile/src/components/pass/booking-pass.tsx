@@ -4,17 +4,19 @@ import type { ReactNode } from 'react';
 import { useSettings } from '@/api-client/settings';
 import { HandoverRecord } from '@/components/booking/handover-record';
 import { PaymentList } from '@/components/booking/payment-list';
+import { ChangeHistory } from '@/components/changes/change-history';
+import { ChangeLink } from '@/components/changes/change-link';
 import { OfflineBanner } from '@/components/common/offline-banner';
 import { Screen } from '@/components/common/screen';
 import { StackHeader } from '@/components/common/stack-header';
 import { HubMap } from '@/components/map/hub-map';
-import { PriceBreakdown } from '@/components/quote/price-breakdown';
 import { RefundSteps } from '@/components/quote/refund-steps';
 import { ReceiptList } from '@/components/receipts/receipt-list';
 import { useTranslation } from '@/context/language-context';
 import { useBookingPhase } from '@/hooks/use-booking-phase';
 import { CAN_SCHEDULE_NOTIFICATIONS } from '@/services/local-notifications';
 
+import { BookingPrice } from './booking-price';
 import { PassFooter } from './pass-footer';
 import { PickupChecklist } from './pickup-checklist';
 import { ReminderCard } from './reminder-card';
@@ -52,16 +54,13 @@ export function BookingPass({ booking, onRefresh }: BookingPassProps): ReactNode
       {isConfirmed && <PickupChecklist booking={booking} />}
       {isPickedUp && <ReturnChecklist booking={booking} />}
       {isValidPass && hub && <HubMap hub={hub} />}
+      <ChangeLink booking={booking} />
       <HandoverRecord booking={booking} />
-      <PriceBreakdown
-        quote={booking}
-        advanceLabel={t('bookings.pass.advance')}
-        balanceLabel={t('bookings.bring.balance')}
-        depositLabel={t('bookings.bring.deposit')}
-      />
+      <BookingPrice booking={booking} />
       <PaymentList booking={booking} />
       <ReceiptList booking={booking} />
       {(isConfirmed || state.phase === 'held') && <RefundSteps quote={booking} />}
+      <ChangeHistory booking={booking} />
     </Screen>
   );
 }

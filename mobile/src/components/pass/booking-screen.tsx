@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/common/button';
@@ -50,8 +51,12 @@ function MissingBooking({ query }: { query: ReturnType<typeof usePolledBooking> 
 
 export function BookingScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
+  const { user } = useSession();
   const query = usePolledBooking(id);
 
+  if (query.data && user?.role === 'staff' && query.data.userId !== user.id) {
+    return <Redirect href={{ pathname: '/staff/booking/[id]', params: { id } }} />;
+  }
   if (query.data) return <BookingPass booking={query.data} onRefresh={query.refetch} />;
   return (
     <Screen header={<StackHeader title={t('bookings.title')} />}>

@@ -90,7 +90,8 @@ export const bookings = {
     showAtReturn: 'Show this when you return. It works without signal.',
     offline: 'Offline — this is your saved pass',
     bookAgain: 'Book again',
-    advance: 'Advance',
+    advanceNotDue: 'Advance, not due',
+    balanceNotDue: 'Balance, not due',
   },
   bring: {
     title: 'Bring to the hub',

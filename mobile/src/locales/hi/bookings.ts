@@ -86,7 +86,8 @@ export const bookings: typeof english = {
     showAtReturn: 'वापसी पर इसे दिखाएँ। यह बिना सिग्नल के चलता है।',
     offline: 'ऑफ़लाइन — यह आपका सेव किया हुआ पास है',
     bookAgain: 'फिर बुक करें',
-    advance: 'एडवांस',
+    advanceNotDue: 'एडवांस, देना नहीं है',
+    balanceNotDue: 'बाकी रकम, देनी नहीं है',
   },
   bring: {
     title: 'हब पर लाएँ',
