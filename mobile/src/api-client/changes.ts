@@ -8,6 +8,7 @@ import {
 import type { QueryKey, UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import type { Booking, ChangePreview, RouteBody, VehicleOption } from '@zoji/core/contract';
 
+import { ApiError } from './api-error';
 import { bookingKeys, storeBooking } from './booking-cache';
 import { useApi } from './provider';
 import { invalidateAvailability } from './query-scopes';
@@ -29,14 +30,23 @@ export function useChangePreview(
   changes: TripChanges | undefined,
 ): UseQueryResult<ChangePreview> {
   const api = useApi();
-  const params = { id: booking.id };
+  const queryClient = useQueryClient();
+
+  async function fetchPreview(body: TripChanges, signal: AbortSignal): Promise<ChangePreview> {
+    const params = { id: booking.id };
+    try {
+      return await api.request('POST /bookings/:id/change-preview', { params, body, signal });
+    } catch (error) {
+      // The pickers offered this selection, so their availability may be out of date.
+      if (error instanceof ApiError && error.status === 409) invalidateAvailability(queryClient);
+      throw error;
+    }
+  }
+
   return useQuery({
     ...UNCACHED,
     queryKey: getQueryKey(booking, 'preview', changes),
-    queryFn: changes
-      ? ({ signal }) =>
-          api.request('POST /bookings/:id/change-preview', { params, body: changes, signal })
-      : skipToken,
+    queryFn: changes ? ({ signal }) => fetchPreview(changes, signal) : skipToken,
     placeholderData: changes && keepPreviousData,
   });
 }

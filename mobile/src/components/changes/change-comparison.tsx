@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/card';
+import { Divider } from '@/components/common/divider';
 import { Icon } from '@/components/common/icon';
 import { Row } from '@/components/common/row';
 import { Text } from '@/components/common/text';
 import { VehiclePhoto } from '@/components/vehicle/vehicle-photo';
+import { VehicleRow } from '@/components/vehicle/vehicle-row';
 import { radius, spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useTheme } from '@/context/theme-context';
@@ -17,24 +19,24 @@ function toSnapshot(source: Booking | ChangePreview): BookingSnapshot {
   return { ...source, vehicleModel: source.vehicle.model, vehiclePlate: source.vehicle.plate };
 }
 
-function ColumnHeader({
-  title,
-  trip,
-}: {
+interface ColumnHeaderProps {
   title: string;
   trip: Booking | ChangePreview;
-}): ReactNode {
+  hasPhoto: boolean;
+}
+
+function ColumnHeader({ title, trip, hasPhoto }: ColumnHeaderProps): ReactNode {
   const { t } = useTranslation();
 
   return (
     <View style={styles.column}>
-      <Row wrap align="baseline" justify="space-between" style={styles.columnTitle}>
+      <Row wrap align="baseline" style={styles.columnTitle}>
         <Text weight="semibold">{title}</Text>
         <Text variant="caption" color="textSoft">
           {t('common.days', { count: trip.days })}
         </Text>
       </Row>
-      <VehiclePhoto vehicle={trip.vehicle} size="card" style={styles.photo} />
+      {hasPhoto && <VehiclePhoto vehicle={trip.vehicle} size="card" style={styles.photo} />}
     </View>
   );
 }
@@ -88,14 +90,22 @@ export function ChangeComparison({
 }): ReactNode {
   const { t } = useTranslation();
   const rows = useComparisonRows(toSnapshot(booking), toSnapshot(preview));
+  const isMove = preview.vehicleId !== booking.vehicleId;
+  const visibleRows = isMove ? rows : rows.filter((row) => row.field !== 'vehicleId');
 
   return (
     <Card style={styles.card}>
+      {!isMove && (
+        <View style={styles.vehicle}>
+          <VehicleRow vehicle={booking.vehicle} subtitle={booking.vehicle.plate} />
+          <Divider />
+        </View>
+      )}
       <Row align="flex-end">
-        <ColumnHeader title={t('changes.booked')} trip={booking} />
-        <ColumnHeader title={t('changes.new')} trip={preview} />
+        <ColumnHeader title={t('changes.booked')} trip={booking} hasPhoto={isMove} />
+        <ColumnHeader title={t('changes.new')} trip={preview} hasPhoto={isMove} />
       </Row>
-      {rows.map((row) => (
+      {visibleRows.map((row) => (
         <FieldRow key={row.field} row={row} />
       ))}
     </Card>
@@ -104,6 +114,7 @@ export function ChangeComparison({
 
 const styles = StyleSheet.create({
   card: { padding: spacing.sm, paddingBottom: spacing.md, gap: spacing.xs },
+  vehicle: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm, gap: spacing.md },
   column: { flex: 1 },
   columnTitle: { padding: spacing.sm, rowGap: 0 },
   photo: { borderRadius: radius.lg },

@@ -39,6 +39,7 @@ export function DatesEditor({ booking, role, draft }: DatesEditorProps): ReactNo
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const [isPickupKept, setIsPickupKept] = useState(false);
+  const [isAnyDayAllowed, setIsAnyDayAllowed] = useState(false);
   const availabilityQuery = useVehicleAvailability(draft.vehicleId, {
     excludeBookingId: booking.id,
   });
@@ -49,6 +50,7 @@ export function DatesEditor({ booking, role, draft }: DatesEditorProps): ReactNo
   const isUnderWay = booking.status === 'picked_up';
   const isExtension = isUnderWay && role === 'renter';
   const isOwnPeriod = isUnderWay || draft.vehicleId === booking.vehicleId;
+  const unavailable = isOwnPeriod ? excludeBookedPeriod(periods, booking) : periods;
 
   function changePickupKept(isKept: boolean): void {
     setIsPickupKept(isKept);
@@ -74,11 +76,19 @@ export function DatesEditor({ booking, role, draft }: DatesEditorProps): ReactNo
       <RidePicker
         ride={draft.ride}
         onChange={(ride) => draft.updateDraft({ ride })}
-        unavailable={isOwnPeriod ? excludeBookedPeriod(periods, booking) : periods}
+        unavailable={isAnyDayAllowed ? undefined : unavailable}
         leadMs={getLeadMs(role)}
         isPickupFixed={isUnderWay || isPickupKept}
         minReturnAt={Math.max(getServerNow(), isExtension ? bookedRide.end : 0)}
       />
+      {!isExtension && unavailable.length > 0 && (
+        <Checkbox
+          label={t('changes.allowAnyDay')}
+          description={t('changes.allowAnyDayHint')}
+          checked={isAnyDayAllowed}
+          onChange={setIsAnyDayAllowed}
+        />
+      )}
     </>
   );
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useGear } from '@/api-client/gear';
 import { QueryView } from '@/components/common/query-view';
 import { GearPicker } from '@/components/gear/gear-picker';
+import { getQuantity } from '@/components/gear/gear-selection';
 
 import { RowsSkeleton } from './editor-skeletons';
 import type { ChangeDraft } from './use-change-draft';
@@ -25,6 +26,8 @@ export function GearEditor({
     excludeBookingId: booking.id,
   });
 
+  const isBooked = (item: AvailableGearItem): boolean => getQuantity(booking.gear, item.id) > 0;
+
   /** An item on the booking keeps its rate, and its quantity for the booked period. */
   function applyBookedTerms(item: AvailableGearItem): AvailableGearItem {
     const line = booking.gear.find(({ gearItemId }) => gearItemId === item.id);
@@ -37,7 +40,10 @@ export function GearEditor({
     <QueryView query={gearQuery} skeleton={<RowsSkeleton />}>
       {(items) => (
         <GearPicker
-          items={items.map(applyBookedTerms)}
+          items={[
+            ...items.filter(isBooked).map(applyBookedTerms),
+            ...items.filter((item) => !isBooked(item)),
+          ]}
           value={draft.gear}
           days={countRentalDays(ride)}
           onChange={(gear) => draft.updateDraft({ gear })}

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Vehicle, VehicleOption } from '@zoji/core/contract';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/common/empty-state';
@@ -45,9 +45,16 @@ export function VehicleOptionList({
   onSelect,
   header,
 }: VehicleOptionListProps): ReactNode {
+  // The vehicle that was selected when the list opened comes first, so that it is in view.
+  const [firstId] = useState(selectedId);
+  const options = query.data ?? [];
+
   return (
     <FlashList
-      data={query.data}
+      data={[
+        ...options.filter((option) => option.vehicle.id === firstId),
+        ...options.filter((option) => option.vehicle.id !== firstId),
+      ]}
       keyExtractor={(option) => option.vehicle.id}
       showsVerticalScrollIndicator={false}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -12,7 +12,6 @@ import { useVehicleAvailability } from '@/api-client/vehicles';
 import { RidePicker } from '@/components/calendar/ride-picker';
 import { findPickup, findRide } from '@/components/calendar/ride-selection';
 import { useUnavailablePeriods } from '@/components/calendar/unavailable-periods';
-import { Banner } from '@/components/common/banner';
 import { Button } from '@/components/common/button';
 import { Card } from '@/components/common/card';
 import { Footer } from '@/components/common/footer';
@@ -22,6 +21,8 @@ import { VehicleRow } from '@/components/vehicle/vehicle-row';
 import { useTranslation } from '@/context/language-context';
 import { useFormat } from '@/hooks/use-format';
 import { getServerNow } from '@/hooks/use-server-now';
+
+import { StartTodayChips } from './start-today-chips';
 
 /** A one-day ride from `date`, or null if `date` is missing, invalid or not free. */
 function findInitialRide(date: string | undefined, unavailable: readonly Period[]): Period | null {
@@ -87,13 +88,13 @@ export function DatesStep({
           <VehicleRow vehicle={vehicle} subtitle={vehicle.plate} />
         </Card>
       )}
+      <StartTodayChips ride={ride} unavailable={unavailable ?? []} onChange={onChange} />
       <RidePicker
         ride={ride}
         onChange={onChange}
         unavailable={unavailable}
         leadMs={COUNTER_LEAD_MS}
       />
-      <Banner icon="clock-fast" message={t('walkIn.noLeadTime')} />
     </Screen>
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/card';
 import { FormDateField } from '@/components/common/form-date-field';
 import { FormTextField } from '@/components/common/form-text-field';
+import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 
 import type { WalkInForm } from './use-walk-in-form';
@@ -12,7 +14,7 @@ export function RenterFields({ form }: { form: WalkInForm }): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <FormTextField
         control={form.control}
         name="name"
@@ -36,3 +38,7 @@ export function RenterFields({ form }: { form: WalkInForm }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+});

@@ -15,6 +15,7 @@ interface VehicleStepProps {
   selectedId: string | undefined;
   onSelect: (vehicle: Vehicle) => void;
   onContinue: (vehicle: Vehicle) => void;
+  onChangeDates: () => void;
 }
 
 export function VehicleStep({
@@ -23,6 +24,7 @@ export function VehicleStep({
   selectedId,
   onSelect,
   onContinue,
+  onChangeDates,
 }: VehicleStepProps): ReactNode {
   const { t } = useTranslation();
   const optionsQuery = useWalkInOptions(ride);
@@ -33,17 +35,21 @@ export function VehicleStep({
       scroll={false}
       header={header}
       footer={
-        <Footer
-          amount={selected && formatRupees(selected.total)}
-          caption={selected?.vehicle.model}
-          note={selected ? undefined : t('walkIn.chooseVehicle')}
-        >
-          <Button
-            title={t('common.continue')}
-            disabled={!selected}
-            onPress={() => selected && onContinue(selected.vehicle)}
-          />
-        </Footer>
+        optionsQuery.data?.length === 0 ? (
+          <Button title={t('walkIn.changeDates')} onPress={onChangeDates} />
+        ) : (
+          <Footer
+            amount={selected && formatRupees(selected.total)}
+            caption={selected?.vehicle.model}
+            note={selected ? undefined : t('walkIn.chooseVehicle')}
+          >
+            <Button
+              title={t('common.continue')}
+              disabled={!selected}
+              onPress={() => selected && onContinue(selected.vehicle)}
+            />
+          </Footer>
+        )
       }
     >
       <VehicleOptionList

@@ -76,6 +76,7 @@ export function WalkInFlow({ initialVehicleId, initialDate }: WalkInFlowProps): 
           ride={ride}
           selectedId={vehicle?.id}
           onSelect={setChosenVehicle}
+          onChangeDates={() => setStep('dates')}
           onContinue={(selectedVehicle) => {
             setChosenVehicle(selectedVehicle);
             setStep('gear');

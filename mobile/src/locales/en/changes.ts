@@ -10,11 +10,13 @@ export const changes = {
   cause: { label: 'Reason for the change', renter: 'Renter asked', hub: 'Hub needs it' },
   causeHint: {
     renter: 'A higher total or deposit needs the renter’s agreement.',
-    hub: 'The total and deposit never go up, and no new licence is needed.',
+    hub: 'Never a higher total or deposit, or a new licence.',
   },
   keepPickup: 'Change only the return',
+  allowAnyDay: 'Allow days when this bike is taken',
+  allowAnyDayHint: 'You then choose another bike.',
   dueBack: 'Due back %{returnAt}',
-  extensionHint: 'Tap a later day. A ride can last up to %{maxDays} days in all.',
+  extensionHint: 'Tap a later day, up to %{maxDays} days from pickup.',
   gearOnly:
     'Pickup is less than %{hours} hours away. To change the dates or the bike, please contact the hub.',
   freeVehicles: 'Free for %{dates}',

@@ -15,6 +15,8 @@ export const changes: typeof english = {
     hub: 'कुल रकम और डिपॉज़िट नहीं बढ़ते, और नया लाइसेंस नहीं लगता।',
   },
   keepPickup: 'सिर्फ़ वापसी बदलें',
+  allowAnyDay: 'वे दिन भी दिखाएँ जब यह बाइक बुक है',
+  allowAnyDayHint: 'फिर आप दूसरी बाइक चुनेंगे।',
   dueBack: 'वापसी %{returnAt}',
   extensionHint: 'आगे का कोई दिन चुनें। राइड कुल %{maxDays} दिन तक हो सकती है।',
   gearOnly: 'पिकअप में %{hours} घंटे से कम बचे हैं। तारीखें या बाइक बदलने के लिए हब से संपर्क करें।',
