@@ -15,16 +15,17 @@ export function DayStatusMark({ status, size }: DayStatusMarkProps): ReactNode {
   const centre = size / 2;
   const radius = centre - 1;
   const circle = { cx: centre, cy: centre, r: radius };
+  const outline = { ...circle, fill: 'none', stroke: colors.textSoft, strokeOpacity: 0.4 };
   const offset = radius * Math.SQRT1_2;
   const halfDisc = `M${centre - offset} ${centre + offset}A${radius} ${radius} 0 0 1 ${centre + offset} ${centre - offset}Z`;
 
   return (
     <Svg width={size} height={size}>
-      {status === 'free' && <Circle {...circle} fill="none" stroke={colors.line} strokeWidth={2} />}
+      {status === 'free' && <Circle {...outline} />}
       {status === 'partial' && (
         <>
-          <Circle {...circle} fill="none" stroke={colors.line} />
           <Path d={halfDisc} fill={colors.line} />
+          <Circle {...outline} />
         </>
       )}
       {status === 'booked' && <Circle {...circle} fill={colors.line} stroke={colors.line} />}

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
 import { Card } from '@/components/common/card';
+import { Text } from '@/components/common/text';
 import { spacing } from '@/constants/spacing';
+import { useTranslation } from '@/context/language-context';
 
 import { CalendarDay, type DateRange } from './calendar-day';
 import { CalendarHeader } from './calendar-header';
@@ -46,6 +48,8 @@ interface MonthCalendarProps {
   maxDate: string;
   /** Omit when availability is unknown: days then have no status, and there is no legend. */
   unavailable?: readonly UnavailablePeriod[];
+  /** True while `unavailable` is being fetched. */
+  isLoading?: boolean;
   isDayEnabled?: (date: string) => boolean;
 }
 
@@ -56,8 +60,10 @@ export function MonthCalendar({
   minDate = today,
   maxDate,
   unavailable,
+  isLoading = false,
   isDayEnabled = () => true,
 }: MonthCalendarProps): ReactNode {
+  const { t } = useTranslation();
   const [page, setPage] = useState({ from: range?.from, month: range && getMonth(range.from) });
   // A selection made elsewhere, such as a suggested date, brings its month into view.
   if (range && range.from !== page.from) setPage({ from: range.from, month: getMonth(range.from) });
@@ -97,6 +103,11 @@ export function MonthCalendar({
           style={styles.grid}
         />
       </DayRendererContext>
+      {isLoading && (
+        <Text variant="caption" color="textSoft" align="center" style={styles.legend}>
+          {t('vehicle.calendar.loading')}
+        </Text>
+      )}
       {unavailable && (
         <View style={styles.legend}>
           <CalendarLegend />

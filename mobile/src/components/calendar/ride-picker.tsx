@@ -28,6 +28,8 @@ interface RidePickerProps {
   onChange: (ride: Period | null) => void;
   /** Omit when no vehicle is chosen or its availability is unknown. */
   unavailable?: readonly UnavailablePeriod[];
+  /** True while `unavailable` is being fetched. */
+  isLoading?: boolean;
   /** The minimum time until pickup, if not the renter's. */
   leadMs?: number;
   /** Every day selected is then a return, for extending a ride that has started. */
@@ -40,6 +42,7 @@ export function RidePicker({
   ride,
   onChange,
   unavailable,
+  isLoading,
   leadMs,
   isPickupFixed = false,
   minReturnAt = 0,
@@ -59,6 +62,7 @@ export function RidePicker({
         today={today}
         maxDate={addHubDays(today, MAX_DAYS_AHEAD + (hasPickup ? MAX_RENTAL_DAYS : 0))}
         unavailable={unavailable}
+        isLoading={isLoading}
         isDayEnabled={selection.isDayEnabled}
         onDayPress={selection.selectDay}
       />

@@ -51,7 +51,10 @@ export function useRideSelection({
     if (ride) setPending(undefined);
   }
 
-  const pickupAt = ride?.start ?? pending?.pickupAt;
+  // The clock or new availability can invalidate a pickup while its return is being chosen.
+  const pendingPickupAt =
+    pending && findPickup(toHubDate(pending.pickupAt), constraints, toHubTime(pending.pickupAt));
+  const pickupAt = ride?.start ?? pendingPickupAt;
   const isChoosingReturn = pickupAt !== undefined && (isPickupFixed || !ride);
 
   const listSelectableReturns = (date: string, start: number): number[] =>

@@ -108,7 +108,8 @@ const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
   header: { gap: spacing.md },
   group: { paddingTop: spacing.md, paddingBottom: spacing.sm },
-  cell: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
+  // Cells overlap by a point, because fractional offsets would leave seams in the card.
+  cell: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs + 1, marginBottom: -1 },
   first: {
     paddingTop: spacing.sm,
     borderTopLeftRadius: radius.card,

@@ -1,3 +1,4 @@
+import { formatPhone } from '@zoji/core';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 
@@ -12,7 +13,7 @@ export function CallHubFooter({ phone }: { phone: string }): ReactNode {
   const { t } = useTranslation();
   if (!phone) return <Banner icon="storefront-outline" message={t('quote.visitHub')} />;
 
-  const note = t('quote.callNote', { phone });
+  const note = t('quote.callNote', { phone: formatPhone(phone) });
   return (
     <Footer note={note}>
       <Button

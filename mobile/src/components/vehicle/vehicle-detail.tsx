@@ -83,7 +83,12 @@ export function VehicleDetail({ vehicle, refetchVehicle }: VehicleDetailProps): 
           pickerLayout.current = nativeEvent.layout;
         }}
       >
-        <RidePicker ride={ride} onChange={setDraftRide} unavailable={unavailable} />
+        <RidePicker
+          ride={ride}
+          onChange={setDraftRide}
+          unavailable={unavailable}
+          isLoading={!unavailable && !isUnchecked}
+        />
       </View>
       {ride && unavailable && !isRideAvailable(ride, unavailable) && (
         <RideAlternatives

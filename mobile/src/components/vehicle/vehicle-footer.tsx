@@ -9,8 +9,10 @@ import { Button } from '@/components/common/button';
 import { Footer } from '@/components/common/footer';
 import { estimateQuote } from '@/components/draft/estimate-quote';
 import { RefusalFooter } from '@/components/draft/refusal-footer';
+import { useDateError } from '@/components/draft/use-draft-ride';
 import { useTranslation } from '@/context/language-context';
 import { setDraftRide, setDraftTrip, useDraft } from '@/services/draft-store';
+import { getDateErrorMessage } from '@/utils/error-message';
 
 import { RideSaving } from './ride-saving';
 
@@ -31,12 +33,17 @@ export function VehicleFooter({
 }: VehicleFooterProps): ReactNode {
   const { t } = useTranslation();
   const trip = useDraft((draft) => draft.trip);
+  const dateError = useDateError(useDraft((draft) => draft.ride));
   const { data: settings } = useSettings();
   const { data: gearItems = [] } = useGear();
 
   if (!ride) {
     return (
-      <Footer amount={formatRupees(vehicle.dayRate)} caption={t('vehicle.dayRateCaption')}>
+      <Footer
+        amount={formatRupees(vehicle.dayRate)}
+        caption={t('vehicle.dayRateCaption')}
+        note={dateError ? getDateErrorMessage(dateError, t) : undefined}
+      >
         <Button title={t('vehicle.chooseDates')} variant="outline" onPress={onShowCalendar} />
       </Footer>
     );

@@ -4,10 +4,10 @@ export const browse = {
   tagline: 'Bikes, scooters and gear',
   dates: {
     prompt: 'When do you ride?',
-    hint: 'Add dates to see what is free',
+    hint: 'Add dates for availability and totals',
     times: '%{duration} · %{pickup} to %{return}',
     sheetTitle: 'Your dates',
-    apply: 'Show free bikes',
+    apply: 'Show bikes',
     clear: 'Clear dates',
   },
   typeFilter: 'Type of bike',
@@ -31,7 +31,7 @@ export const browse = {
   },
   nothingFree: {
     title: 'Every bike is taken for %{dates}',
-    message: 'Try other dates, or open a bike to see its nearest free days.',
+    message: 'Try other dates, or look at each bike’s calendar.',
     changeDates: 'Change dates',
     showAll: 'See every bike',
   },

@@ -11,7 +11,7 @@ export const quote = {
     deposit: 'Refundable deposit, at pickup',
   },
   depositTerms:
-    'It comes back at return. The hub can keep part of it only for damage or missing gear, and must tell you why in writing.',
+    'Handed back at return. It can be kept only for damage or missing gear, with the reason in writing.',
   refund: {
     title: 'If you cancel',
     amount: '%{amount} back',
@@ -51,7 +51,7 @@ export const quote = {
   replacesHold: 'Booking this releases your hold on the %{model}.',
   booked: { message: 'You have booked this trip.', action: 'View booking' },
   refusal: {
-    seeAlternatives: 'See what is free',
+    seeAlternatives: 'See other options',
     chooseDates: 'Choose new dates',
     gearTitle: 'Some gear was just taken',
     age: 'Age is counted on the pickup date. If your date of birth is wrong, ask the hub.',

@@ -2,6 +2,7 @@ export const vehicle = {
   calendar: {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
+    loading: 'Checking which days are free…',
     selected: 'Selected',
     status: {
       free: 'Free',
@@ -52,7 +53,7 @@ export const vehicle = {
   dayRateCaption: 'a day, before GST',
   unchecked: 'We couldn’t check which days are free. Your dates are checked before you book.',
   taken: {
-    sameBike: 'This bike, for as long',
+    sameBike: 'Same bike, same times',
     reason: 'This bike isn’t free for those dates',
     nearest: 'Nearest free dates',
     similar: 'Free for %{dates}',

@@ -33,7 +33,7 @@ export const browse: typeof english = {
   },
   nothingFree: {
     title: '%{dates} में कोई बाइक खाली नहीं',
-    message: 'दूसरी तारीखें चुनें, या किसी बाइक को खोलकर उसके नज़दीकी खाली दिन देखें।',
+    message: 'दूसरी तारीखें चुनें, या हर बाइक का कैलेंडर देखें।',
     changeDates: 'तारीखें बदलें',
     showAll: 'सभी बाइक देखें',
   },

@@ -53,7 +53,7 @@ export const quote: typeof english = {
   replacesHold: 'इसे बुक करने पर %{model} पर आपका होल्ड हट जाएगा।',
   booked: { message: 'आप यह ट्रिप बुक कर चुके हैं।', action: 'बुकिंग देखें' },
   refusal: {
-    seeAlternatives: 'देखें क्या खाली है',
+    seeAlternatives: 'दूसरे विकल्प देखें',
     chooseDates: 'नई तारीखें चुनें',
     gearTitle: 'कुछ सामान अभी बुक हो गया',
     age: 'उम्र पिकअप की तारीख पर गिनी जाती है। जन्मतिथि गलत हो तो हब से बात करें।',

@@ -4,6 +4,7 @@ export const vehicle: typeof english = {
   calendar: {
     previousMonth: 'पिछला महीना',
     nextMonth: 'अगला महीना',
+    loading: 'खाली दिन जाँचे जा रहे हैं…',
     selected: 'चुना गया',
     status: {
       free: 'खाली',
@@ -51,7 +52,7 @@ export const vehicle: typeof english = {
   dayRateCaption: 'प्रति दिन, GST अलग',
   unchecked: 'खाली दिनों की जाँच नहीं हो सकी। बुकिंग से पहले आपकी तारीखें जाँची जाएँगी।',
   taken: {
-    sameBike: 'यही बाइक, उतने ही दिन',
+    sameBike: 'वही बाइक, वही समय',
     reason: 'यह बाइक इन तारीखों में खाली नहीं है',
     nearest: 'सबसे नज़दीकी खाली तारीखें',
     similar: '%{dates} के लिए खाली',
