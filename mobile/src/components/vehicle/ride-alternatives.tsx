@@ -60,7 +60,7 @@ export function RideAlternatives({
               <VehicleRow
                 key={similar.id}
                 vehicle={similar}
-                subtitle={`${t(`common.vehicleType.${similar.type}`)} · ${formatRupees(similar.dayRate)} ${t('common.perDay')}`}
+                subtitle={`${t(`common.vehicleType.${similar.type}`)} · ${similar.plate}\n${formatRupees(similar.dayRate)} ${t('common.perDay')}`}
                 onPress={() =>
                   router.replace({ pathname: '/vehicle/[id]', params: { id: similar.id } })
                 }

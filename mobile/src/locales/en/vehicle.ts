@@ -56,7 +56,7 @@ export const vehicle = {
     sameBike: 'Same bike, same times',
     reason: 'This bike isn’t free for those dates',
     nearest: 'Nearest free dates',
-    similar: 'Free for %{dates}',
+    similar: 'Similar bikes free for %{dates}',
   },
   savings: {
     accept: 'Switch',

@@ -55,7 +55,7 @@ export const vehicle: typeof english = {
     sameBike: 'वही बाइक, वही समय',
     reason: 'यह बाइक इन तारीखों में खाली नहीं है',
     nearest: 'सबसे नज़दीकी खाली तारीखें',
-    similar: '%{dates} के लिए खाली',
+    similar: '%{dates} में खाली मिलती-जुलती बाइकें',
   },
   savings: {
     accept: 'बदलें',
