@@ -1,3 +1,4 @@
+import { finishPayment } from '../browser/support/checkout-steps';
 import type { Account } from '../support/hub';
 import { defineScreen, expect, type ScreenFixtures } from './support/define-screen';
 import { getHubDate, openSampleVehicle } from './support/sample-trip';
@@ -49,6 +50,28 @@ defineScreen('quote-clash', async (fixtures) => {
   await flow.bookQuote();
   await flow.waitForCalendar();
   await expect(flow.getText(fixtures.t('errors.api.vehicle_unavailable'))).toBeVisible();
+});
+
+defineScreen('quote-gear-taken', async (fixtures) => {
+  const { hub, guard, t } = fixtures;
+  guard.allowHttpStatus(409);
+  const item = await hub.createGear({ name: 'Rain suit' });
+  const { flow, dates, staff } = await openSampleVehicle(fixtures, await hub.createRenter());
+  await flow.openQuote(...dates, [item.name]);
+  await staff.api.request('PATCH /staff/gear/:id', {
+    params: { id: item.id },
+    body: { active: false },
+  });
+  await flow.bookQuote();
+  await expect(flow.getText(t('quote.refusal.gearTitle'))).toBeVisible();
+});
+
+defineScreen('quote-after-failed-payment', async (fixtures) => {
+  const { flow, dates } = await openSampleVehicle(fixtures, await fixtures.hub.createRenter());
+  await flow.openQuote(...dates);
+  await flow.bookQuote();
+  await finishPayment(fixtures.page, 'failed');
+  await expect(flow.getButton(fixtures.t('quote.retryPayment'))).toBeVisible();
 });
 
 defineScreen('quote-stale-dates', async (fixtures) => {
