@@ -1,17 +1,13 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import type { GearItem, RouteBody } from '@zoji/core/contract';
 
 import type { ApiError } from './api-error';
 import { useApi } from './provider';
-import { invalidateCatalogue, STAFF_SCOPE } from './query-scopes';
+import { STAFF_SCOPE } from './query-scopes';
+import { storeCatalogueRecord } from './staff-catalogue';
 
-type GearChanges = RouteBody<'PATCH /staff/gear/:id'>;
+type GearInput = RouteBody<'POST /staff/gear'>;
 
 const STAFF_GEAR_KEY = [STAFF_SCOPE, 'gear'];
 
@@ -21,18 +17,27 @@ export function useStaffGear(): UseQueryResult<GearItem[]> {
   return useQuery({
     queryKey: STAFF_GEAR_KEY,
     queryFn: async ({ signal }) => (await api.request('GET /staff/gear', { signal })).items,
+    staleTime: 0,
   });
 }
 
-export function useUpdateGear(id: string): UseMutationResult<GearItem, ApiError, GearChanges> {
+export function useCreateGear(): UseMutationResult<GearItem, ApiError, GearInput> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (body: GearChanges) =>
+    mutationFn: (body: GearInput) => api.request('POST /staff/gear', { body }),
+    onSuccess: (item) => storeCatalogueRecord(queryClient, STAFF_GEAR_KEY, item),
+  });
+}
+
+export function useUpdateGear(
+  id: string,
+): UseMutationResult<GearItem, ApiError, Partial<GearInput>> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: Partial<GearInput>) =>
       api.request('PATCH /staff/gear/:id', { params: { id }, body }),
-    onSuccess: () => {
-      invalidateCatalogue(queryClient);
-      return queryClient.invalidateQueries({ queryKey: STAFF_GEAR_KEY });
-    },
+    onSuccess: (item) => storeCatalogueRecord(queryClient, STAFF_GEAR_KEY, item),
   });
 }

@@ -1,10 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/common/screen';
-import { TabHeader } from '@/components/common/tab-header';
-import { useTranslation } from '@/context/language-context';
+import { CatalogueScreen } from '@/components/catalogue/catalogue-screen';
 
 export default function CatalogueRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.catalogue')} />} />;
+  const { tab } = useLocalSearchParams<{ tab?: string }>();
+  return <CatalogueScreen resource={tab === 'gear' ? 'gear' : 'vehicle'} />;
 }

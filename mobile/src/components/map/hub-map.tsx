@@ -12,8 +12,14 @@ import { getHubPin } from '@/map-page/map-bounds';
 import { HubAddress, type Hub } from './hub-address';
 import { MapView } from './map-view';
 
+interface HubMapProps {
+  hub: Hub;
+  /** For unsaved details: the card does not open the full map, which shows the saved ones. */
+  isPreview?: boolean;
+}
+
 /** The hub's address, below a preview that opens the full map when the tiles cover the hub. */
-export function HubMap({ hub }: { hub: Hub }): ReactNode {
+export function HubMap({ hub, isPreview = false }: HubMapProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const pin = getHubPin(hub, bounds);
@@ -28,14 +34,19 @@ export function HubMap({ hub }: { hub: Hub }): ReactNode {
   return (
     <Card
       padded={false}
-      aria-label={t('map.open', { name: hub.hubName, address: hub.hubAddress })}
-      onPress={() => router.push('/hub-map')}
+      aria-label={
+        isPreview ? undefined : t('map.open', { name: hub.hubName, address: hub.hubAddress })
+      }
+      onPress={isPreview ? undefined : () => router.push('/hub-map')}
     >
       <View aria-hidden style={styles.preview}>
         <MapView pin={pin} />
       </View>
       <View style={styles.address}>
-        <HubAddress hub={hub} trailing={<Icon name="arrow-expand" size={20} color="textSoft" />} />
+        <HubAddress
+          hub={hub}
+          trailing={!isPreview && <Icon name="arrow-expand" size={20} color="textSoft" />}
+        />
       </View>
     </Card>
   );

@@ -1,9 +1,11 @@
 import type { catalogue as english } from '../en/catalogue';
 
 export const catalogue: typeof english = {
+  tagline: 'ग्राहक क्या बुक कर सकते हैं',
   retired: 'किराये से हटाया गया',
   duplicate: 'कॉपी बनाएँ',
-  noMatch: { title: 'कुछ नहीं मिला', message: 'वर्तनी जाँचें, या कम अक्षर लिखकर देखें।' },
+  back: 'वापस जाएँ',
+  noMatch: { title: 'कुछ नहीं मिला', message: 'वर्तनी जाँचें, या कम अक्षर लिखकर देखें।', action: 'सब दिखाएँ' },
   form: {
     invalidNumber: 'कोई संख्या लिखें',
     invalidInteger: 'पूरी संख्या लिखें',
@@ -74,9 +76,8 @@ export const catalogue: typeof english = {
     conflictAction: 'सामान बदलें',
     name: 'नाम',
     group: 'समूह',
-    dayRate: 'दिन का किराया, GST से पहले',
     stock: 'स्टॉक',
-    stockHint: 'आपका पूरा स्टॉक, राइड पर गए सामान समेत।',
+    stockHint: 'किराया GST से पहले का है। स्टॉक में राइड पर गया सामान भी गिनें।',
     inStock: 'स्टॉक में %{count}',
     icon: 'आइकन',
     icons: {
@@ -101,13 +102,13 @@ export const catalogue: typeof english = {
     title: 'फ़ोटो',
     choose: 'फ़ोटो जोड़ें',
     take: 'फ़ोटो खींचें',
-    hint: 'अधिकतम %{count} फ़ोटो, हर एक %{megabytes} MB तक। लोकेशन की जानकारी हटा दी जाती है।',
+    hint: 'अधिकतम %{count} फ़ोटो, हर एक %{megabytes} MB तक। पहली फ़ोटो बाइक सूची में दिखती है। लोकेशन की जानकारी हटा दी जाती है।',
     full: 'एक वाहन की %{count} फ़ोटो हो सकती हैं। नई जोड़ने के लिए एक हटाएँ।',
     none: 'अभी कोई फ़ोटो नहीं',
     cover: 'मुख्य फ़ोटो',
     position: '%{count} में से फ़ोटो %{position}',
-    moveEarlier: 'फ़ोटो पहले रखें',
-    moveLater: 'फ़ोटो बाद में रखें',
+    moveEarlier: 'पहले रखें',
+    moveLater: 'बाद में रखें',
     remove: 'फ़ोटो हटाएँ',
     uploading: { one: 'फ़ोटो अपलोड हो रही है…', other: '%{count} फ़ोटो अपलोड हो रही हैं…' },
     notAdded: { one: 'एक फ़ोटो नहीं जुड़ी', other: '%{count} फ़ोटो नहीं जुड़ीं' },
@@ -120,8 +121,7 @@ export const catalogue: typeof english = {
   blocks: {
     title: 'सर्विस ब्लॉक',
     open: 'दिन ब्लॉक करें',
-    instructions: 'पहला दिन चुनें, फिर आखिरी। ग्राहक ब्लॉक किए दिन बुक नहीं कर सकते।',
-    chooseDates: 'ब्लॉक करने के दिन चुनें।',
+    instructions: 'ब्लॉक का पहला दिन चुनें, फिर आखिरी।',
     reason: 'कारण',
     reasonHint: 'यह सिर्फ़ स्टाफ़ को दिखता है।',
     commonReasons: { service: 'सर्विस', repair: 'मरम्मत', papers: 'कागज़ात का नवीनीकरण' },
