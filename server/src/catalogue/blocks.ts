@@ -48,7 +48,9 @@ export async function createBlock(
       conflicts.map(({ id }) => id),
       'staff',
     );
-    return manager.save(BlockEntity, { ...input });
+    // A retry after a lost reply must not leave a second block behind the one that staff remove.
+    const identicalBlock = await manager.findOneBy(BlockEntity, input);
+    return identicalBlock ?? manager.save(BlockEntity, { ...input });
   });
 }
 
