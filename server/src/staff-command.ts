@@ -4,6 +4,7 @@ import { indianMobileSchema } from '@zoji/core/contract';
 import { type EntityManager, IsNull, Not } from 'typeorm';
 
 import { findOrCreateUser } from './auth/users';
+import { attributeErrorToSetting, parseDatabaseUrl } from './config';
 import { createDataSource } from './db/data-source';
 import { UserEntity } from './db/entities/user';
 import { runMigrations } from './db/run-migrations';
@@ -57,15 +58,9 @@ function parseAction([name, ...phoneParts]: string[]): Action {
 }
 
 async function runAction(action: Action): Promise<string> {
-  const databaseUrl = process.env.DATABASE_URL;
-  if (!databaseUrl) throw new Error("DATABASE_URL is required: set it to the server's database.");
-
-  const dataSource = await createDataSource(databaseUrl)
-    .initialize()
-    .catch((error: NodeJS.ErrnoException) => {
-      // A refused connection to a host with several addresses has a code but no message.
-      throw new Error(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
-    });
+  const databaseUrl = parseDatabaseUrl(process.env);
+  const dataSource = createDataSource(databaseUrl);
+  await attributeErrorToSetting('DATABASE_URL', dataSource.initialize());
   try {
     await runMigrations(dataSource, databaseUrl);
     return await action(dataSource.manager);
