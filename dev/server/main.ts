@@ -42,7 +42,7 @@ async function startDevelopmentServer(): Promise<void> {
     clock: standIns.clock.getTime,
     databaseUrl: DATABASE_URL,
     logger: createLogger('warn'),
-    limits: DEFAULT_LIMITS,
+    limits: { ...DEFAULT_LIMITS, maxMessagesPerHour: null },
     codeSecret: randomBytes(32).toString('hex'),
   });
 

@@ -14,6 +14,7 @@ export interface ServerContext extends Adapters {
   logger: Logger;
   limiters: Limiters;
   maxHoldsPerDay: number;
+  maxMessagesPerHour: number | null;
   /** The HMAC key for sign-in codes. */
   codeSecret: string;
 }

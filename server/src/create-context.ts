@@ -5,7 +5,7 @@ import { createLimiters, type Limits } from './http/limits';
 
 export interface ContextOptions extends Omit<
   ServerContext,
-  'dataSource' | 'limiters' | 'maxHoldsPerDay'
+  'dataSource' | 'limiters' | 'maxHoldsPerDay' | 'maxMessagesPerHour'
 > {
   databaseUrl: string;
   limits: Limits;
@@ -24,5 +24,6 @@ export async function createContext({
     dataSource,
     limiters: createLimiters(dataSource, limits),
     maxHoldsPerDay: limits.maxHoldsPerDay,
+    maxMessagesPerHour: limits.maxMessagesPerHour,
   };
 }

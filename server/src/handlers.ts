@@ -1,3 +1,4 @@
+import { accountHandlers } from './account/routes';
 import { authHandlers } from './auth/routes';
 import { availabilityHandlers } from './availability/routes';
 import { bookingHandlers } from './bookings/routes';
@@ -9,10 +10,12 @@ import { photoHandlers } from './photos/routes';
 import { receiptHandlers } from './receipts/routes';
 import { reportHandlers } from './reports/routes';
 import { settingsHandlers } from './settings/routes';
+import { supportHandlers } from './support/routes';
 import { timelineHandlers } from './timeline/routes';
 
 /** The type check fails here if a route of the contract has no handler. */
 export const handlers: RouteHandlers = {
+  ...accountHandlers,
   ...authHandlers,
   ...availabilityHandlers,
   ...bookingHandlers,
@@ -23,5 +26,6 @@ export const handlers: RouteHandlers = {
   ...receiptHandlers,
   ...reportHandlers,
   ...settingsHandlers,
+  ...supportHandlers,
   ...timelineHandlers,
 };

@@ -1,3 +1,4 @@
+export * from './account';
 export * from './auth';
 export * from './availability';
 export * from './booking-change';
@@ -17,4 +18,5 @@ export * from './reports';
 export * from './route-definition';
 export * from './routes';
 export * from './settings';
+export * from './support';
 export * from './timeline';

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { availabilityRoutes } from './availability';
 import { bookingRoutes } from './bookings';
@@ -11,10 +12,12 @@ import { quoteRoutes } from './quotes';
 import { receiptRoutes } from './receipts';
 import { reportRoutes } from './reports';
 import { settingsRoutes } from './settings';
+import { supportRoutes } from './support';
 import { timelineRoutes } from './timeline';
 
 /** Every route of the API, keyed by "METHOD /path". */
 export const routes = {
+  ...accountRoutes,
   ...authRoutes,
   ...availabilityRoutes,
   ...bookingRoutes,
@@ -26,6 +29,7 @@ export const routes = {
   ...receiptRoutes,
   ...reportRoutes,
   ...settingsRoutes,
+  ...supportRoutes,
   ...timelineRoutes,
 };
 

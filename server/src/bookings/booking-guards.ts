@@ -1,7 +1,16 @@
 import { type BookingStatus, isOfAge, MIN_RENTER_AGE, toHubDate } from '@zoji/core';
 import type { ExpectedPrice, Quote, User } from '@zoji/core/contract';
 
+import { toUser } from '../auth/users';
 import { ApiError, createNotFoundError } from '../http/api-error';
+import type { LockScope } from './locking';
+
+/** Returns the caller as read under their lock. The account may have been deleted meanwhile. */
+export function getLockedUser({ renter }: LockScope): User {
+  const user = renter && toUser(renter);
+  if (!user) throw new ApiError('unauthenticated', 'The account has been deleted.');
+  return user;
+}
 
 export function assertOwner(booking: { id: string; userId: string }, user: User): void {
   if (booking.userId !== user.id) throw createNotFoundError('Booking', booking.id);

@@ -2,13 +2,12 @@ import { DAY_MS, findDateError, getRidePeriod, isSameTrip } from '@zoji/core';
 import type { Booking, Parsed, User } from '@zoji/core/contract';
 import { Between, type EntityManager, IsNull } from 'typeorm';
 
-import { toUser } from '../auth/users';
 import { assertNoDateError } from '../availability/date-validation';
 import type { ServerContext } from '../context';
 import { BookingEntity } from '../db/entities/booking';
 import { BookingGearEntity } from '../db/entities/booking-gear';
-import { ApiError, createRateLimitError } from '../http/api-error';
-import { assertExpectedPrice, assertOfAge, isExpectedPrice } from './booking-guards';
+import { createRateLimitError } from '../http/api-error';
+import { assertExpectedPrice, assertOfAge, getLockedUser, isExpectedPrice } from './booking-guards';
 import { insertBooking } from './insert-booking';
 import { loadBooking } from './load-bookings';
 import { type LockScope, withLocks } from './locking';
@@ -52,8 +51,7 @@ async function findOrCreateHold(
   maxHoldsPerDay: number,
 ): Promise<string> {
   const { manager, now } = scope;
-  const renter = scope.renter && toUser(scope.renter);
-  if (!renter) throw new ApiError('unauthenticated', 'The account has been deleted.');
+  const renter = getLockedUser(scope);
 
   const liveHold = await manager.findOneBy(BookingEntity, { userId: renter.id, status: 'held' });
   if (liveHold && (await isRepeatedRequest(manager, liveHold, request))) return liveHold.id;

@@ -15,6 +15,8 @@ async function canConfirmLate(scope: BookingLockScope): Promise<boolean> {
   const { manager, now, booking, gearLines } = scope;
   const range = getRidePeriod(booking);
   if (booking.endReason !== 'timeout' || range.start <= now) return false;
+  const isAccountDeleted = booking.renterPhone === null;
+  if (isAccountDeleted) return false;
 
   const hasLaterBooking = await manager.existsBy(BookingEntity, {
     userId: booking.userId,

@@ -23,6 +23,8 @@ export interface Limits {
   /** A limit on all API requests, which the production entry sets. Null disables it. */
   requestsPerAddress: RateLimit | null;
   maxHoldsPerDay: number;
+  /** Support messages from one renter. Null disables the limit. */
+  maxMessagesPerHour: number | null;
 }
 
 // Per-address limits are high because mobile carriers put many users behind one address.
@@ -33,6 +35,7 @@ export const DEFAULT_LIMITS: Limits = {
   codesPerAddress: { points: 100, duration: 60 * 60 },
   requestsPerAddress: null,
   maxHoldsPerDay: 20,
+  maxMessagesPerHour: 60,
 };
 
 type SharedLimitName = 'codeAttempts' | 'codeResend' | 'codesPerPhone' | 'codesPerAddress';

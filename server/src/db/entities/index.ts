@@ -12,6 +12,8 @@ import { ReceiptSeriesEntity } from './receipt-series';
 import { SessionEntity } from './session';
 import { SettingsEntity } from './settings';
 import { SignInCodeEntity } from './sign-in-code';
+import { SupportMessageEntity } from './support-message';
+import { SupportThreadEntity } from './support-thread';
 import { UserEntity } from './user';
 import { VehicleEntity } from './vehicle';
 import { VehicleSwapEntity } from './vehicle-swap';
@@ -31,6 +33,8 @@ export const entities = [
   SessionEntity,
   SettingsEntity,
   SignInCodeEntity,
+  SupportMessageEntity,
+  SupportThreadEntity,
   UserEntity,
   VehicleEntity,
   VehicleSwapEntity,
