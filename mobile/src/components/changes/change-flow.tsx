@@ -20,6 +20,7 @@ interface ChangeFlowProps {
   role: Role;
   changeableFields: readonly TripField[];
   initialCause: ChangeCause;
+  initialTab: EditorTab;
   bookingHref: Href;
 }
 
@@ -34,12 +35,13 @@ export function ChangeFlow({
   role,
   changeableFields,
   initialCause,
+  initialTab,
   bookingHref,
 }: ChangeFlowProps): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack(bookingHref);
   const draft = useChangeDraft(booking, initialCause);
-  const [tab, setTab] = useState<EditorTab>(initialCause === 'hub' ? 'vehicleId' : 'returnAt');
+  const [tab, setTab] = useState(initialTab);
   const [isReviewing, setIsReviewing] = useState(false);
   const [confirmedReview, setConfirmedReview] = useState<Review>();
   const previewQuery = useChangePreview(

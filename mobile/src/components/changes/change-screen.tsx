@@ -14,6 +14,7 @@ import { useTranslation } from '@/context/language-context';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useServerNow } from '@/hooks/use-server-now';
 
+import type { EditorTab } from './change-editor';
 import { ChangeFlow } from './change-flow';
 import { CalendarSkeleton } from './editor-skeletons';
 
@@ -21,6 +22,7 @@ interface ChangeScreenProps {
   bookingId: string;
   role: Role;
   initialCause: ChangeCause;
+  initialTab: EditorTab;
   /** Where Back leads after a deep link. */
   bookingHref: Href;
 }

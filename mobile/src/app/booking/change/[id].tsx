@@ -14,6 +14,7 @@ export default function ChangeBookingRoute(): ReactNode {
       bookingId={id}
       role={user.role}
       initialCause="renter"
+      initialTab="returnAt"
       bookingHref={`/booking/${id}`}
     />
   );
