@@ -1,10 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { Screen } from '@/components/common/screen';
-import { TabHeader } from '@/components/common/tab-header';
-import { useTranslation } from '@/context/language-context';
-
-export default function AccountRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.account')} />} />;
-}
+export { AccountScreen as default } from '@/components/account/account-screen';

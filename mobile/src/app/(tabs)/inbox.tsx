@@ -1,10 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { Screen } from '@/components/common/screen';
-import { TabHeader } from '@/components/common/tab-header';
-import { useTranslation } from '@/context/language-context';
-
-export default function InboxRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.inbox')} />} />;
-}
+export { InboxScreen as default } from '@/components/inbox/inbox-screen';

@@ -1,10 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { Screen } from '@/components/common/screen';
-import { TabHeader } from '@/components/common/tab-header';
-import { useTranslation } from '@/context/language-context';
-
-export default function SupportRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.support')} />} />;
-}
+export { SupportScreen as default } from '@/components/support/support-screen';

@@ -3,6 +3,7 @@ import { selectionAsync } from 'expo-haptics';
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useUnreadCount } from '@/api-client/support-threads';
 import { Icon, type IconName } from '@/components/common/icon';
 import { useTranslation } from '@/context/language-context';
 import { useSession } from '@/context/session-context';
@@ -31,6 +32,8 @@ export function AppTabs(): ReactNode {
   const { t } = useTranslation();
   const isStaff = useSession().user?.role === 'staff';
   const screenOptions = useTabBarOptions();
+  const unreadCount = useUnreadCount();
+  const tabBarBadge = unreadCount > 0 ? unreadCount : undefined;
   useStaffLanding(isStaff);
 
   return (
@@ -50,7 +53,10 @@ export function AppTabs(): ReactNode {
         />
         <Tabs.Screen
           name="inbox"
-          options={buildTabOptions(t('common.tabs.inbox'), 'inbox', 'inbox-outline')}
+          options={{
+            ...buildTabOptions(t('common.tabs.inbox'), 'inbox', 'inbox-outline'),
+            tabBarBadge,
+          }}
         />
       </Tabs.Protected>
       <Tabs.Screen
@@ -68,7 +74,10 @@ export function AppTabs(): ReactNode {
         />
         <Tabs.Screen
           name="support"
-          options={buildTabOptions(t('common.tabs.support'), 'chat', 'chat-outline')}
+          options={{
+            ...buildTabOptions(t('common.tabs.support'), 'chat', 'chat-outline'),
+            tabBarBadge,
+          }}
         />
       </Tabs.Protected>
       <Tabs.Screen

@@ -6,6 +6,7 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { useDraftCleanup } from '@/components/draft/use-draft-cleanup';
 import { useTheme } from '@/context/theme-context';
 import { BookingSync } from '@/runtime/booking-sync';
+import { clearChats } from '@/services/chat-store';
 import { onSessionEnd } from '@/services/session';
 import { deleteSharedFiles } from '@/services/shared-files';
 
@@ -31,6 +32,7 @@ export function RootNavigator(): ReactNode {
 
   useDraftCleanup();
   useEffect(() => onSessionEnd(deleteSharedFiles), []);
+  useEffect(() => onSessionEnd(clearChats), []);
 
   useEffect(() => {
     hideSplashScreen();

@@ -1,0 +1,78 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+
+import { useInbox } from '@/api-client/support-threads';
+import { Badge } from '@/components/common/badge';
+import { EmptyState } from '@/components/common/empty-state';
+import { OfflineBanner } from '@/components/common/offline-banner';
+import { QueryState, QueryView } from '@/components/common/query-view';
+import { Screen } from '@/components/common/screen';
+import { Skeleton } from '@/components/common/skeleton';
+import { TabHeader } from '@/components/common/tab-header';
+import { useTranslation } from '@/context/language-context';
+import { useRefetchWithBadge } from '@/hooks/use-refetch-with-badge';
+import { useRefreshControl } from '@/hooks/use-refresh-control';
+
+import { ThreadCard } from './thread-card';
+
+const SKELETON = [1, 2, 3].map((key) => <Skeleton key={key} height={148} radius="card" />);
+
+export function InboxScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useInbox();
+  const unreadCount = useRefetchWithBadge(query.refetch);
+  const refreshControl = useRefreshControl(query.refetch);
+  const header = (
+    <TabHeader
+      title={t('common.tabs.inbox')}
+      trailing={
+        unreadCount > 0 && (
+          <Badge tone="warn" label={t('support.inbox.unread', { count: unreadCount })} />
+        )
+      }
+    />
+  );
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  if (!query.data?.length) {
+    return (
+      <Screen header={header} onRefresh={query.refetch}>
+        <QueryView query={query} skeleton={SKELETON}>
+          {() => (
+            <EmptyState
+              icon="inbox-outline"
+              title={t('support.inbox.emptyTitle')}
+              message={t('support.inbox.emptyMessage')}
+            />
+          )}
+        </QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} scroll={false}>
+      <OfflineBanner message={t('common.offline.saved')} />
+      <FlashList
+        data={query.data}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ThreadCard thread={item} />}
+        // A thread that moves to the top must come into view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        showsVerticalScrollIndicator={false}
+        refreshControl={refreshControl}
+        onEndReached={loadNextPage}
+        ListFooterComponent={
+          query.hasNextPage ? (
+            <QueryState
+              query={{ data: undefined, error: query.error, refetch: query.fetchNextPage }}
+              skeleton={SKELETON}
+            />
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}
