@@ -13,6 +13,7 @@ import { DATABASE_URL } from './environment';
 import { markDatabaseSeeded, prepareDatabase, SetupError } from './prepare-database';
 import { seedBookings } from './seed-bookings';
 import { seedCatalogue } from './seed-catalogue';
+import { seedMessages } from './seed-messages';
 import { insertUser } from './seed-users';
 import { SimulatedPaymentProvider } from './simulated-payment-provider';
 import { TEST_LOGINS } from './test-logins';
@@ -28,6 +29,7 @@ async function seedSampleData(context: ServerContext, standIns: StandIns): Promi
   const staff = await insertUser(context, staffLogin);
   await insertUser(context, renterLogin);
   await seedBookings(context, standIns, await seedCatalogue(context), staff);
+  await seedMessages(context, standIns, staff);
 }
 
 async function startDevelopmentServer(): Promise<void> {
