@@ -19,6 +19,8 @@ const originSchema = z
   })
   .transform((url) => new URL(url).origin);
 
+const originListSchema = z.string().transform(splitList).pipe(z.array(originSchema)).default([]);
+
 const configSchema = z.object({
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
@@ -42,7 +44,8 @@ const configSchema = z.object({
     .int()
     .min(0)
     .default(0),
-  ZOJI_CORS_ORIGINS: z.string().transform(splitList).pipe(z.array(originSchema)).default([]),
+  ZOJI_CORS_ORIGINS: originListSchema,
+  ZOJI_PAYMENT_ORIGINS: originListSchema,
   ZOJI_REQUESTS_PER_MINUTE: z.coerce
     .number('must be a positive integer')
     .int()

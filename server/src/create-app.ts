@@ -7,7 +7,7 @@ import { handlers } from './handlers';
 import { createContractRouter } from './http/contract-router';
 import { handleError, handleUnknownRoute } from './http/error-handler';
 import { createRequestLogger } from './http/request-logger';
-import { securityHeaders } from './http/security-headers';
+import { createSecurityHeaders } from './http/security-headers';
 import { createWebAppRouter } from './http/web-app';
 
 const EXPOSED_HEADERS = ['Retry-After', 'X-Request-Id', 'X-Server-Time', 'Content-Disposition'];
@@ -16,6 +16,8 @@ const PREFLIGHT_CACHE_SECONDS = 7200;
 export interface AppOptions {
   /** Browser origins that may call the API, besides its own. */
   corsOrigins?: (string | RegExp)[];
+  /** Origins from which the web app may load the payment vendor's sheet. */
+  paymentOrigins?: string[];
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   trustedProxyCount?: number;
   /** The directory of the exported web app. Without it only the API is served. */
@@ -31,7 +33,7 @@ export function createApp(context: ServerContext, options: AppOptions = {}): Exp
   // API replies are either never cached or immutable, so hashing them would be wasted work.
   app.set('etag', false);
 
-  app.use(createRequestLogger(context.logger), securityHeaders);
+  app.use(createRequestLogger(context.logger), createSecurityHeaders(options.paymentOrigins));
   if (corsOrigins.length > 0) {
     app.use(
       cors({
