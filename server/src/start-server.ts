@@ -7,6 +7,7 @@ import { type AppOptions, createApp } from './create-app';
 import { startJobs } from './jobs/start-jobs';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 export interface ServerOptions extends AppOptions {
   databaseUrl: string;
@@ -23,16 +24,22 @@ export async function startServer(context: ServerContext, options: ServerOptions
   const server = createServer(createApp(context, options)).listen(options.port, options.host);
   await once(server, 'listening');
 
-  async function shutDown(): Promise<void> {
+  async function shutDown(cause: 'signal' | 'job_runner_stopped'): Promise<void> {
     if (!server.listening) return;
-    context.logger.info('Shutting down');
+    context.logger.info({ cause }, 'Shutting down');
+    // A keep-alive connection would otherwise stay open after its running request has finished.
+    setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
     setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
-    await Promise.all([once(server.close(), 'close'), jobs.stop()]);
+    const serverClosed = once(server.close(), 'close');
+    if (cause === 'signal') await jobs.stop();
+    await serverClosed;
     await context.dataSource.destroy();
     // An adapter may keep its own sockets or timers open.
-    process.exit(0);
+    process.exit(cause === 'signal' ? 0 : 1);
   }
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void shutDown());
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void shutDown('signal'));
+  // The runner stops itself after a long database outage, and then no refund would be retried.
+  void jobs.promise.then(() => shutDown('job_runner_stopped'));
 
   return (server.address() as AddressInfo).port;
 }

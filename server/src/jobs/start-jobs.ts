@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@zoji/core';
-import { type AddJobFunction, Logger, run, type TaskList } from 'graphile-worker';
+import { type AddJobFunction, Logger, run, type Runner, type TaskList } from 'graphile-worker';
 
 import { deleteExpiredSessions } from '../auth/sessions';
 import { deleteExpiredCodes } from '../auth/sign-in-codes';
@@ -50,15 +50,15 @@ function createTaskList(context: ServerContext): TaskList {
 }
 
 /** Starts the background jobs. Instances share one queue, so each job runs on one of them. */
-export async function startJobs(
-  context: ServerContext,
-  databaseUrl: string,
-): Promise<{ stop: () => Promise<void> }> {
+export async function startJobs(context: ServerContext, databaseUrl: string): Promise<Runner> {
   const runner = await run({
     connectionString: databaseUrl,
     concurrency: 2,
     maxPoolSize: 3,
     noHandleSignals: true,
+    // Only batched releases are retried. Without batching, a connection lost while a job is being
+    // released is an unhandled rejection, which ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     crontab: CRONTAB,
     taskList: createTaskList(context),
     logger: new Logger(() => (level, message) => {
