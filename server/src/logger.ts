@@ -1,15 +1,20 @@
 import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
 
-/** Adapter and driver errors can quote a phone number or a sign-in code. */
-function redactLongNumbers(text: string): string {
-  return text.replace(/\d(?: ?\d){5,}/g, '[redacted]');
+/** A bearer credential, or a bare string as long as a session token. */
+const TOKEN_PATTERN = /Bearer \S+|[\w-]{43,}/gi;
+/** Six or more digits, however they are grouped: a sign-in code or a phone number. */
+const LONG_NUMBER_PATTERN = /\d(?:[ -]?\d){5,}/g;
+
+/** Adapter and driver errors can quote the values that they were given. */
+function redactSecrets(text: string): string {
+  return text.replace(TOKEN_PATTERN, '[redacted]').replace(LONG_NUMBER_PATTERN, '[redacted]');
 }
 
 /** Keeps only the stack and the causes: other properties hold query parameters and headers. */
 function serializeError(error: unknown): object {
-  if (!(error instanceof Error)) return { message: redactLongNumbers(String(error)) };
+  if (!(error instanceof Error)) return { message: redactSecrets(String(error)) };
   return {
-    stack: redactLongNumbers(error.stack ?? error.message),
+    stack: redactSecrets(error.stack ?? error.message),
     cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };
 }
