@@ -39,7 +39,7 @@ function lockRenter(manager: EntityManager, userId: string): Promise<UserEntity 
 }
 
 /** Locks the renter, then vehicles, then gear, each in id order, which rules out deadlocks. */
-async function lockResources(
+export async function lockResources(
   manager: EntityManager,
   clock: Clock,
   { userId, vehicleIds = [], gearItemIds = [] }: ResourceIds,

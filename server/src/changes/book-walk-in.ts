@@ -15,7 +15,7 @@ import { assertExpectedPrice, assertOfAge } from '../bookings/booking-guards';
 import { confirmBooking } from '../bookings/confirm-booking';
 import { insertBooking } from '../bookings/insert-booking';
 import { loadBooking } from '../bookings/load-bookings';
-import { type LockScope, withLocks } from '../bookings/locking';
+import { lockResources, type LockScope } from '../bookings/locking';
 import { quoteAvailableTrip } from '../bookings/quote-trip';
 import {
   readCatalogueRows,
@@ -118,14 +118,15 @@ export async function bookWalkIn(
   assertPastDateOfBirth(request.dateOfBirth, now);
   assertOfAge(request.dateOfBirth, getRidePeriod(request).start);
 
-  const account = await findOrCreateUser(context.dataSource.manager, request.phone, now);
-  const resourceIds = {
-    userId: account.id,
-    vehicleIds: [request.vehicleId],
-    gearItemIds: request.gear.map((line) => line.gearItemId),
-  };
-  const bookingId = await withLocks(context, resourceIds, (scope) =>
-    findOrCreateWalkIn(scope, staff, request),
-  );
+  // The account is created in the same transaction, so that a refused booking stores no number.
+  const bookingId = await context.dataSource.transaction(async (manager) => {
+    const account = await findOrCreateUser(manager, request.phone, now);
+    const scope = await lockResources(manager, context.clock, {
+      userId: account.id,
+      vehicleIds: [request.vehicleId],
+      gearItemIds: request.gear.map((line) => line.gearItemId),
+    });
+    return findOrCreateWalkIn(scope, staff, request);
+  });
   return loadBooking(context, staff, bookingId);
 }
