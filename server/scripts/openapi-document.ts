@@ -3,7 +3,32 @@ import {
   OpenAPIRegistry,
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
-import { errorBodySchema, type RouteDefinition, routes } from '@zoji/core/contract';
+import * as contract from '@zoji/core/contract';
+import type { RouteDefinition } from '@zoji/core/contract';
+import { z } from 'zod';
+
+/** Models that the document defines once, as components, and refers to by name. */
+const NAMED_SCHEMAS = {
+  Block: contract.blockSchema,
+  Booking: contract.bookingSchema,
+  BookingChange: contract.bookingChangeSchema,
+  CancelPreview: contract.cancelPreviewSchema,
+  CounterRecord: contract.counterRecordSchema,
+  Error: contract.errorBodySchema,
+  GearItem: contract.gearItemSchema,
+  GearLine: contract.gearLineSchema,
+  Payment: contract.paymentSchema,
+  Quote: contract.quoteSchema,
+  Receipt: contract.receiptSchema,
+  Settings: contract.settingsSchema,
+  StaffVehicle: contract.staffVehicleSchema,
+  SupportMessage: contract.supportMessageSchema,
+  SupportThread: contract.supportThreadSchema,
+  Trip: contract.tripSchema,
+  User: contract.userSchema,
+  Vehicle: contract.vehicleSchema,
+};
+for (const [id, schema] of Object.entries(NAMED_SCHEMAS)) z.globalRegistry.add(schema, { id });
 
 const BINARY_SCHEMA = { type: 'string', format: 'binary' } as const;
 
@@ -41,7 +66,7 @@ function describeRoute(key: string, route: RouteDefinition): RouteConfig {
       ...describeSuccess(route),
       default: {
         description: 'Error',
-        content: { 'application/json': { schema: errorBodySchema } },
+        content: { 'application/json': { schema: contract.errorBodySchema } },
       },
     },
   };
@@ -50,7 +75,7 @@ function describeRoute(key: string, route: RouteDefinition): RouteConfig {
 export function createOpenApiDocument(): object {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'bearer', { type: 'http', scheme: 'bearer' });
-  for (const [key, route] of Object.entries(routes))
+  for (const [key, route] of Object.entries(contract.routes))
     registry.registerPath(describeRoute(key, route));
 
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
