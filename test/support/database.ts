@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { DATABASE_URL } from '../../dev/server/environment';
 import { replaceDatabaseName, withClient } from '../../dev/server/prepare-database';
 
-function runMaintenanceQuery(sql: string) {
+export function runMaintenanceQuery(sql: string) {
   return withClient(replaceDatabaseName(DATABASE_URL, 'postgres'), (client) => client.query(sql));
 }
 

@@ -1,5 +1,5 @@
 /** Strings of the test logins, the control routes and the stand-ins in dev/. */
-export const DEVELOPMENT_MARKERS = [
+const DEVELOPMENT_MARKERS = [
   '+919000000001',
   '+919000000002',
   '/dev/clock',
