@@ -10,7 +10,7 @@ import {
   createStaff,
   createVehicle,
 } from './support/factories';
-import { setClock, setUpTestServer } from './support/test-server';
+import { queryDatabase, setClock, setUpTestServer } from './support/test-server';
 
 setUpTestServer();
 
@@ -96,4 +96,16 @@ test('live bookings come first by pickup, then past ones newest first', async ()
   expect(await searchIds('regular')).toEqual(
     [next, later, recent, oldest].map(({ booking }) => booking.id),
   );
+});
+
+test('an old booking is found behind more than a thousand newer ones', async () => {
+  const trip = buildTrip(await createVehicle(), '07-01 10:00', '07-02 10:00');
+  const { booking } = await createReturnedBooking(trip);
+  await queryDatabase(
+    `INSERT INTO booking SELECT clone.* FROM booking, generate_series(1, 1100) AS number,
+       jsonb_populate_record(booking, jsonb_build_object('id', gen_random_uuid(), 'code', number)) AS clone
+     WHERE booking.id = $1`,
+    [booking.id],
+  );
+  expect(await searchIds('visitor')).toEqual([target.id]);
 });

@@ -24,6 +24,15 @@ function postQuote(vehicle, pickup: string, gear = []) {
     .send(buildTrip(vehicle, pickup, '06-20 10:00', gear));
 }
 
+async function createExtendedRide() {
+  const ride = await createPickedUpBooking();
+  await ride.renter
+    .post(`/bookings/${ride.booking.id}/change`)
+    .send({ returnAt: toIso('06-14 10:00') })
+    .expect(200);
+  return ride;
+}
+
 async function createCampingRide() {
   const tent = await createGearItem({ name: 'Tent' });
   const trip = buildTrip(await createVehicle(), '06-10 10:00', '06-13 10:00', [[tent, 2]]);
@@ -163,4 +172,20 @@ test('gear returned early is free with no buffer', async () => {
   setClock('06-11 10:00');
   await postReturn(staff, booking).expect(200);
   await postQuote(await createVehicle(), '06-11 12:00', [[tent, 2]]).expect(200);
+});
+
+test('a return records the extension that is due, when none is sent', async () => {
+  const { staff, booking } = await createExtendedRide();
+  const { body } = await postReturn(staff, booking, { extensionMethod: 'upi' }).expect(200);
+  expect(body.counterRecord).toMatchObject({ extensionCollected: 194_700, extensionMethod: 'upi' });
+});
+
+test('a return that does not account for an extension is refused', async () => {
+  const { staff, booking } = await createExtendedRide();
+  expectError(
+    await postReturn(staff, booking, { extensionCollected: 0 }),
+    409,
+    'counter_check_failed',
+    { reason: 'wrong_extension' },
+  );
 });
