@@ -2,6 +2,7 @@ import { formatRupees } from '@zoji/core';
 import type { PendingRefund } from '@zoji/core/contract';
 import { type ReactNode, useState } from 'react';
 
+import { ApiError } from '@/api-client/api-error';
 import { useRecordPayout } from '@/api-client/counter';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { Text } from '@/components/common/text';
@@ -28,6 +29,11 @@ export function PayoutSheet({ booking, refund, onClose }: PayoutSheetProps): Rea
     showToast(t('counter.refund.payoutDone'), 'good');
   }
 
+  // The refetch that follows this refusal unmounts the sheet, and its error banner with it.
+  function handleError({ code }: ApiError): void {
+    if (code === 'wrong_status') showToast(t('counter.refund.payoutRepeated'), 'bad');
+  }
+
   return (
     <ConfirmSheet
       visible
@@ -36,7 +42,7 @@ export function PayoutSheet({ booking, refund, onClose }: PayoutSheetProps): Rea
       loading={payout.isPending}
       error={payout.error ? getRefusalMessage(payout.error, t) : undefined}
       disabledReason={isOffline ? t('common.offline.actionDisabled') : undefined}
-      onConfirm={() => payout.mutate(method, { onSuccess: handleRecorded })}
+      onConfirm={() => payout.mutate(method, { onSuccess: handleRecorded, onError: handleError })}
       onClose={onClose}
     >
       <Text color="textSoft">

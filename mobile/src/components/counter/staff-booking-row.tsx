@@ -22,7 +22,7 @@ export function StaffBookingRow({ booking, ...rowProps }: StaffBookingRowProps):
   return (
     <ListRow
       title={getRenterName(booking, t)}
-      subtitle={`${booking.vehicle.model} · ${dates} · ${formatBookingCode(booking.code)}`}
+      subtitle={`${booking.vehicle.model}\n${dates} · ${formatBookingCode(booking.code)}`}
       {...rowProps}
     />
   );

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { Skeleton } from '@/components/common/skeleton';
-import { radius } from '@/constants/spacing';
 
 export function StaffBookingSkeleton(): ReactNode {
   return (

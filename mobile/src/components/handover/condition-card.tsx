@@ -28,9 +28,9 @@ export function ConditionCard({ pickupRecord, children }: ConditionCardProps): R
   const { pickupOdometerKm: km = null, pickupFuelPercent: percent = null } = pickupRecord ?? {};
   const fuelOptions = [
     { value: 0, label: t('counter.handover.fuelEmpty') },
-    { value: 25, label: '¼' },
-    { value: 50, label: '½' },
-    { value: 75, label: '¾' },
+    { value: 25, label: '1/4' },
+    { value: 50, label: '1/2' },
+    { value: 75, label: '3/4' },
     { value: 100, label: t('counter.handover.fuelFull') },
   ];
 

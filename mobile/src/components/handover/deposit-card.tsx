@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AmountRow } from '@/components/common/amount-row';
 import { Card } from '@/components/common/card';
 import { FormTextField } from '@/components/common/form-text-field';
+import { MoneyField } from '@/components/common/money-field';
 import { PaymentMethodField } from '@/components/counter/payment-method-field';
 import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
@@ -28,12 +29,11 @@ export function DepositCard({ depositCollected }: { depositCollected: number }):
         caption={t('counter.return.depositCollected')}
         amount={depositCollected}
       />
-      <FormTextField
+      <MoneyField
         selectTextOnFocus
         control={control}
         name="depositReturned"
-        prefix="₹"
-        inputMode="decimal"
+
         label={t('counter.return.depositReturned')}
         hint={
           depositKept > 0

@@ -13,6 +13,7 @@ import { Icon } from '@/components/common/icon';
 import { Screen } from '@/components/common/screen';
 import { Text } from '@/components/common/text';
 import { BookingNotice } from '@/components/counter/booking-notice';
+import { ReceiptList } from '@/components/receipts/receipt-list';
 import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useGoBack } from '@/hooks/use-go-back';
@@ -70,6 +71,7 @@ export function HandoverOutcome({
       )}
       {children}
       <HandoverRecord booking={booking} />
+      {success && <ReceiptList booking={booking} />}
     </Screen>
   );
 }

@@ -6,29 +6,30 @@ import {
   LICENCE_CATEGORIES,
   MAX_ODOMETER_KM,
   normalizeDigits,
-  parseRupees,
 } from '@zoji/core';
 import { type Booking, noteSchema, pickupInputSchema } from '@zoji/core/contract';
 import { z } from 'zod';
 
 import type { TranslationKey } from '@/locales';
+import { createOptionalSchema, rupeeTextSchema } from '@/utils/form-values';
 
 const CHOOSE_ONE: TranslationKey = 'counter.handover.chooseOne';
 /** Whole kilometres, with optional grouping, tenths and unit: "12,480.6 km". */
 const ODOMETER_READING = /^(\d[\d,]*)(?:\.\d)?(?:km)?$/i;
 
-/** Returns null for an empty field, and NaN for text that is not a reading. */
 function parseOdometer(text: string): number | null {
   const compactText = normalizeDigits(text).replace(/\s/g, '');
-  if (compactText === '') return null;
-  return Number(ODOMETER_READING.exec(compactText)?.[1]?.replaceAll(',', ''));
+  const digits = ODOMETER_READING.exec(compactText)?.[1];
+  return digits ? Number(digits.replaceAll(',', '')) : null;
 }
 
 const conditionSchema = z.object({
-  odometerKm: z
-    .string()
-    .transform(parseOdometer)
-    .pipe(z.number('counter.handover.invalidOdometer').max(MAX_ODOMETER_KM).nullable()),
+  odometerKm: createOptionalSchema(
+    z
+      .string()
+      .transform(parseOdometer)
+      .pipe(z.number('counter.handover.invalidOdometer').max(MAX_ODOMETER_KM)),
+  ),
   fuelPercent: pickupInputSchema.shape.fuelPercent,
 });
 export type ConditionValues = z.input<typeof conditionSchema>;
@@ -55,7 +56,7 @@ const returnFormSchema = conditionSchema.extend({
   /** Quantities by gear item id. An item with no entry came back in full. */
   missingGear: z.record(z.string(), z.number()),
   extensionMethod: z.enum(COUNTER_METHODS).nullish(),
-  depositReturned: z.string().transform(parseRupees).pipe(z.number('invalid_amount')),
+  depositReturned: rupeeTextSchema,
   depositReturnMethod: z.enum(COUNTER_METHODS),
   notes: noteSchema,
 });

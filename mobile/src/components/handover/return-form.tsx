@@ -1,12 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  calculateExtensionDue,
-  formatRupees,
-  HOUR_MS,
-  isOverdue,
-  MINUTE_MS,
-  parseRupees,
-} from '@zoji/core';
+import { calculateExtensionDue, HOUR_MS, isOverdue, MINUTE_MS, parseRupees } from '@zoji/core';
 import { type Booking, type CounterRecord, getFieldErrorCode } from '@zoji/core/contract';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
@@ -22,6 +15,7 @@ import { useTranslation } from '@/context/language-context';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormat } from '@/hooks/use-format';
 import { useServerNow } from '@/hooks/use-server-now';
+import { formatRupeeInput } from '@/utils/form-values';
 
 import { CollectionField } from './collection-field';
 import { ConditionCard } from './condition-card';
@@ -68,7 +62,7 @@ export function ReturnForm({ booking, pickupRecord, mutation }: ReturnFormProps)
       odometerKm: '',
       fuelPercent: null,
       extensionMethod: null,
-      depositReturned: formatRupees(depositCollected).slice(1),
+      depositReturned: formatRupeeInput(depositCollected),
       depositReturnMethod: depositMethod,
       notes: '',
     },

@@ -2,6 +2,7 @@ import type { CounterRecord, GearItem } from '@zoji/core/contract';
 import type { ReactNode } from 'react';
 
 import { useStaffGear, useUpdateGear } from '@/api-client/staff-gear';
+import { ConflictSheet, getConflictingBookings } from '@/components/catalogue/conflict-sheet';
 import { Badge } from '@/components/common/badge';
 import { Banner } from '@/components/common/banner';
 import { Button } from '@/components/common/button';
@@ -11,15 +12,11 @@ import { QueryView } from '@/components/common/query-view';
 import { SectionTitle } from '@/components/common/section-title';
 import { Skeleton } from '@/components/common/skeleton';
 import { Text } from '@/components/common/text';
-import { StaffBookingRow } from '@/components/counter/staff-booking-row';
-import { useOpenStaffBooking } from '@/components/counter/use-open-staff-booking';
-import { radius } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { getErrorMessage } from '@/utils/error-message';
 
 function StockRow({ item, missingQty }: { item: GearItem; missingQty: number }): ReactNode {
   const { t } = useTranslation();
-  const openStaffBooking = useOpenStaffBooking();
   const update = useUpdateGear(item.id);
   const stock = Math.max(0, item.stock - missingQty);
 
@@ -42,24 +39,10 @@ function StockRow({ item, missingQty }: { item: GearItem; missingQty: number }):
         subtitle={t('counter.stock.line', { missing: missingQty, stock: item.stock })}
         trailing={action}
       />
-      {update.error && (
-        <Banner
-          tone="bad"
-          message={
-            update.error.code === 'has_bookings'
-              ? t('counter.stock.hasBookings')
-              : getErrorMessage(update.error, t)
-          }
-        >
-          {update.error.body?.bookings?.map((booking) => (
-            <StaffBookingRow
-              key={booking.id}
-              booking={booking}
-              onPress={() => openStaffBooking(booking)}
-            />
-          ))}
-        </Banner>
+      {update.error && !getConflictingBookings(update.error) && (
+        <Banner tone="bad" message={getErrorMessage(update.error, t)} />
       )}
+      <ConflictSheet error={update.error} resource="gear" onClose={update.reset} />
     </>
   );
 }

@@ -7,7 +7,6 @@ import { OfflineBanner } from '@/components/common/offline-banner';
 import { Screen } from '@/components/common/screen';
 import { Skeleton } from '@/components/common/skeleton';
 import { StackHeader } from '@/components/common/stack-header';
-import { radius } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 
 import { BookingCodeForm } from './booking-code-form';

@@ -15,6 +15,7 @@ import { COUNTER_REFRESH_MS } from '@/api-client/counter';
 import { BookingStatusBadge } from '@/components/booking/booking-status-badge';
 import { HandoverRecord } from '@/components/booking/handover-record';
 import { PaymentList } from '@/components/booking/payment-list';
+import { ChangeHistory } from '@/components/changes/change-history';
 import { Button } from '@/components/common/button';
 import { Card } from '@/components/common/card';
 import { Footer } from '@/components/common/footer';
@@ -31,6 +32,7 @@ import { getRenterName } from '@/components/counter/renter-name';
 import { RideCard } from '@/components/counter/ride-card';
 import { StaffBookingSkeleton } from '@/components/counter/staff-booking-skeleton';
 import { PriceBreakdown } from '@/components/quote/price-breakdown';
+import { ReceiptList } from '@/components/receipts/receipt-list';
 import { useTranslation } from '@/context/language-context';
 import { useServerNow } from '@/hooks/use-server-now';
 
@@ -75,6 +77,8 @@ function BookingDetails({ booking, now }: { booking: Booking; now: number }): Re
         depositLabel={t('counter.booking.deposit')}
       />
       <PaymentList booking={booking} />
+      <ReceiptList booking={booking} />
+      <ChangeHistory booking={booking} />
     </>
   );
 }

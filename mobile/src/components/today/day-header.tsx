@@ -74,6 +74,7 @@ export function DayHeader({ date, now, onChange }: DayHeaderProps): ReactNode {
         <MonthCalendar
           range={{ from: date, to: date }}
           today={today}
+          minDate={addHubDays(today, -MAX_DAYS_AHEAD)}
           maxDate={addHubDays(today, MAX_DAYS_AHEAD + MAX_RENTAL_DAYS)}
           onDayPress={selectDate}
         />

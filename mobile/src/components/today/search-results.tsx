@@ -11,7 +11,6 @@ import { Skeleton } from '@/components/common/skeleton';
 import { Text } from '@/components/common/text';
 import { StaffBookingRow } from '@/components/counter/staff-booking-row';
 import { getNextStepHref, useOpenStaffBooking } from '@/components/counter/use-open-staff-booking';
-import { radius } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useHubDay } from '@/api-client/counter';
+import { Banner } from '@/components/common/banner';
 import { IconButton } from '@/components/common/icon-button';
 import { OfflineBanner } from '@/components/common/offline-banner';
 import { QueryView } from '@/components/common/query-view';
@@ -12,8 +13,8 @@ import { Row } from '@/components/common/row';
 import { Screen } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
 import { Skeleton } from '@/components/common/skeleton';
-import { radius } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
+import { useIsOffline } from '@/hooks/use-is-offline';
 import { useServerNow } from '@/hooks/use-server-now';
 
 import { DayBoard } from './day-board';
@@ -23,6 +24,7 @@ import { SearchResults } from './search-results';
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
+  const isOffline = useIsOffline();
   const now = useServerNow(MINUTE_MS);
   // Undefined follows the server's day, also across midnight.
   const [selectedDate, setSelectedDate] = useState<string>();
@@ -59,6 +61,9 @@ export function TodayScreen(): ReactNode {
   return (
     <Screen wide header={header} onRefresh={dayQuery.refetch}>
       <OfflineBanner message={t('counter.offline')} />
+      {dayQuery.isRefetchError && !isOffline && (
+        <Banner tone="warn" message={t('counter.today.refreshFailed')} />
+      )}
       {searchText.trim() === '' ? (
         <QueryView query={dayQuery} skeleton={<DaySkeleton />}>
           {(day) => <DayBoard day={day} now={now} />}

@@ -9,6 +9,7 @@ export const counter = {
     previousDay: 'Previous day',
     nextDay: 'Next day',
     chooseDay: 'Choose a day',
+    refreshFailed: 'Couldn’t refresh. This may be out of date.',
     backToToday: 'Back to today',
     pickups: 'Pickups',
     returns: 'Returns',
@@ -131,6 +132,7 @@ export const counter = {
     payoutMessage: 'This advance was taken at the counter, so the hub pays it back to %{name}.',
     payoutMethod: 'Paid out by',
     payoutConfirm: 'Record payout',
+    payoutRepeated: 'This refund was already paid out. Don’t pay it again.',
     payoutDone: 'Payout recorded',
   },
   handover: {
@@ -198,7 +200,6 @@ export const counter = {
     line: '%{missing} missing · %{stock} in stock',
     reduce: 'Set to %{stock}',
     corrected: 'Corrected',
-    hasBookings: 'These bookings need the missing gear. Change one of them, or replace the item.',
   },
   refusal: {
     wrong_day: 'Today is not this booking’s pickup day.',

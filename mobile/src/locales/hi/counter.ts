@@ -11,6 +11,7 @@ export const counter: typeof english = {
     previousDay: 'पिछला दिन',
     nextDay: 'अगला दिन',
     chooseDay: 'दिन चुनें',
+    refreshFailed: 'रिफ़्रेश नहीं हो सका। यह जानकारी पुरानी हो सकती है।',
     backToToday: 'आज पर लौटें',
     pickups: 'पिकअप',
     returns: 'वापसी',
@@ -127,6 +128,7 @@ export const counter: typeof english = {
     payoutMessage: 'यह एडवांस काउंटर पर लिया गया था, इसलिए हब इसे %{name} को लौटाएगा।',
     payoutMethod: 'लौटाने का तरीका',
     payoutConfirm: 'भुगतान दर्ज करें',
+    payoutRepeated: 'यह रिफ़ंड पहले ही दिया जा चुका है। दोबारा न दें।',
     payoutDone: 'भुगतान दर्ज हो गया',
   },
   handover: {
@@ -193,7 +195,6 @@ export const counter: typeof english = {
     line: '%{missing} कम · स्टॉक में %{stock}',
     reduce: '%{stock} करें',
     corrected: 'ठीक हो गया',
-    hasBookings: 'इन बुकिंग को यह सामान चाहिए। इनमें से कोई बुकिंग बदलें, या नया सामान लाएँ।',
   },
   refusal: {
     wrong_day: 'आज इस बुकिंग के पिकअप का दिन नहीं है।',
