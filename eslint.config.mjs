@@ -78,7 +78,7 @@ export default defineConfig(
   },
   {
     files: ['**/*.config.{js,cjs}'],
-    languageOptions: { sourceType: 'commonjs' },
+    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 );

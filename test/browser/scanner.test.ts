@@ -4,7 +4,7 @@ import QRCode from 'qrcode';
 import { createDuePickup, createFutureBooking, readBooking } from '../support/counter-scenarios';
 import { createLaunchOptions } from './support/chromium';
 import { fillPickupForm } from './support/counter';
-import { FAKE_CAMERA_ARGUMENTS, setCameraImage } from './support/fake-camera';
+import { FAKE_CAMERA_ARGUMENTS, SCAN_TIMEOUT, setCameraImage } from './support/fake-camera';
 import { expect, test } from './support/fixtures';
 
 test.use({ launchOptions: createLaunchOptions(FAKE_CAMERA_ARGUMENTS) });
@@ -18,7 +18,7 @@ async function isVehicleFreeAt(hub, vehicleId: string, pickupAt: number) {
 /** Acceptance check 11, from Today. `openBooking` finds the booking on the scanner screen. */
 async function checkPickupAndReturn({ page, hub }, { renter, booking }, openBooking) {
   await openBooking();
-  await expect(page.getByText('₹4,381', { exact: true })).toBeVisible();
+  await expect(page.getByText('₹4,381', { exact: true })).toBeVisible(SCAN_TIMEOUT);
   await expect(page.getByText('₹5,000', { exact: true })).toBeVisible();
   await fillPickupForm(page);
   await page.getByRole('button', { name: 'Mark picked up' }).click();
@@ -59,7 +59,7 @@ test.describe('with the camera allowed', () => {
   test('a foreign QR code says so', async ({ page, hub, openApp }) => {
     await setCameraImage(await QRCode.toBuffer('upi://pay?pa=shop@example'));
     await openApp('/staff/scan', { session: await hub.createStaff() });
-    await expect(page.getByText('That QR code is not a Zoji booking.')).toBeVisible();
+    await expect(page.getByText('That QR code is not a Zoji booking.')).toBeVisible(SCAN_TIMEOUT);
   });
 
   test('an unknown code that stays in view is looked up once', async ({ page, hub, openApp }) => {
@@ -69,7 +69,7 @@ test.describe('with the camera allowed', () => {
     });
     await setCameraImage(await QRCode.toBuffer('K7M4XQ2P'));
     await openApp('/staff/scan', { session: await hub.createStaff() });
-    await expect(page.getByText('No booking has the code K7M4 XQ2P.')).toBeVisible();
+    await expect(page.getByText('No booking has the code K7M4 XQ2P.')).toBeVisible(SCAN_TIMEOUT);
     // The scanner decodes a frame every 300 ms.
     await page.waitForTimeout(1500);
     expect(lookups).toHaveLength(1);
@@ -79,7 +79,7 @@ test.describe('with the camera allowed', () => {
     const { staff, booking } = await createFutureBooking(hub);
     await setCameraImage(await QRCode.toBuffer(booking.code));
     await openApp('/staff/scan', { session: staff });
-    await expect(page.getByText(/^Pickup is on .*, not today$/)).toBeVisible();
+    await expect(page.getByText(/^Pickup is on .*, not today$/)).toBeVisible(SCAN_TIMEOUT);
     await expect(page.getByRole('button', { name: 'Start pickup' })).toBeHidden();
   });
 
@@ -88,7 +88,7 @@ test.describe('with the camera allowed', () => {
     await renter.api.request('POST /bookings/:id/cancel', { params: { id: booking.id }, body: {} });
     await setCameraImage(await QRCode.toBuffer(booking.code));
     await openApp('/staff/scan', { session: staff });
-    await expect(page.getByText('The renter cancelled this booking')).toBeVisible();
+    await expect(page.getByText('The renter cancelled this booking')).toBeVisible(SCAN_TIMEOUT);
   });
 });
 

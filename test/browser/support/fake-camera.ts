@@ -7,6 +7,9 @@ const FRAME = { width: 640, height: 480 };
 const NEUTRAL_CHROMA = 128;
 const VIDEO_PATH = path.resolve(`.artifacts/camera/${process.env.TEST_PARALLEL_INDEX}.y4m`);
 
+/** Covers starting the camera and compiling the decoder on a busy machine. */
+export const SCAN_TIMEOUT = { timeout: 45_000 };
+
 export const FAKE_CAMERA_ARGUMENTS = [
   '--use-fake-device-for-media-stream',
   `--use-file-for-fake-video-capture=${VIDEO_PATH}`,

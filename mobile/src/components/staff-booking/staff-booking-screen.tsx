@@ -22,6 +22,7 @@ import { Footer } from '@/components/common/footer';
 import { ListRow } from '@/components/common/list-row';
 import { OfflineBanner } from '@/components/common/offline-banner';
 import { QueryView } from '@/components/common/query-view';
+import { Row } from '@/components/common/row';
 import { Screen } from '@/components/common/screen';
 import { StackHeader } from '@/components/common/stack-header';
 import { BookingNotice } from '@/components/counter/booking-notice';
@@ -31,6 +32,7 @@ import { PendingRefundRow } from '@/components/counter/pending-refund-row';
 import { getRenterName } from '@/components/counter/renter-name';
 import { RideCard } from '@/components/counter/ride-card';
 import { StaffBookingSkeleton } from '@/components/counter/staff-booking-skeleton';
+import { MessageRenterButton } from '@/components/inbox/message-renter-button';
 import { PriceBreakdown } from '@/components/quote/price-breakdown';
 import { ReceiptList } from '@/components/receipts/receipt-list';
 import { useTranslation } from '@/context/language-context';
@@ -46,7 +48,12 @@ function RenterCard({ booking }: { booking: Booking }): ReactNode {
         icon="account-outline"
         title={getRenterName(booking, t)}
         subtitle={booking.renter ? formatPhone(booking.renter.phone) : undefined}
-        trailing={<CallRenterButton booking={booking} />}
+        trailing={
+          <Row>
+            <MessageRenterButton booking={booking} />
+            <CallRenterButton booking={booking} />
+          </Row>
+        }
       />
     </Card>
   );
