@@ -16,7 +16,7 @@ export const PHASE_APPEARANCES: Record<BookingPhase, PhaseAppearance> = {
   pickup_missed: { tone: 'bad', icon: 'calendar-alert', label: 'bookings.badge.pickupMissed' },
   picked_up: { tone: 'good', icon: 'motorbike', label: 'common.bookingStatus.picked_up' },
   overdue: { tone: 'bad', icon: 'clock-alert-outline', label: 'bookings.badge.overdue' },
-  returned: { tone: 'info', icon: 'flag-checkered', label: 'common.bookingStatus.returned' },
+  returned: { tone: 'good', icon: 'flag-checkered', label: 'common.bookingStatus.returned' },
   cancelled: { tone: 'info', icon: 'close', label: 'common.bookingStatus.cancelled' },
   cancelled_by_hub: { tone: 'bad', icon: 'close', label: 'bookings.badge.cancelledByHub' },
   no_show: { tone: 'bad', icon: 'calendar-remove', label: 'bookings.badge.noShow' },

@@ -98,9 +98,12 @@ export const bookings = {
     balance: 'Balance',
     deposit: 'Refundable deposit',
     methods: 'Cash, UPI or card. Nothing else is charged at pickup.',
-    licenceHint: { MCWG: 'The original', MCWOG: 'The original. A geared licence works too.' },
+    licenceHint: {
+      MCWG: 'The original, not a copy',
+      MCWOG: 'The original. A geared licence works too.',
+    },
     id: 'Government photo ID',
-    idHint: 'The original national ID card, passport or voter ID',
+    idHint: 'Original national ID, passport or voter ID',
   },
   atReturn: {
     title: 'At return',
