@@ -88,6 +88,23 @@ test('dates with nothing free lead back to the whole fleet', async ({
   await expect(flow.getCard(vehicle.model)).toBeVisible();
 });
 
+test('returning to Browse drops a vehicle that was booked meanwhile', async ({
+  hub,
+  openApp,
+  flow,
+  vehicle,
+}) => {
+  await openApp();
+  await flow.filterByDates(...RIDE_DATES);
+  await flow.getCard('Free for your dates').click();
+  await flow.waitForCalendar();
+  await hub.createHold(await hub.createRenter(), { vehicleId: vehicle.id, ...RIDE });
+
+  await flow.getButton('Back').click();
+
+  await expect(flow.getText('Every bike is taken for 10–13 Jun')).toBeVisible();
+});
+
 test('an empty catalogue says so and can be checked again', async ({ hub, openApp, flow }) => {
   await openApp();
   await expect(flow.getText('No bikes here yet')).toBeVisible();

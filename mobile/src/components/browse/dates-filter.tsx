@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.sm,
     paddingRight: 0,
+    borderRadius: spacing.xxxl,
   },
   disc: {
     width: sizes.touchTarget,

@@ -1,5 +1,7 @@
 import type { Period } from '@zoji/core';
 import type { Vehicle } from '@zoji/core/contract';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 
 import { useVehicles } from '@/api-client/vehicles';
 import { toRangeFilter } from '@/components/draft/use-draft-ride';
@@ -21,6 +23,10 @@ export function useVehicleSearch(ride: Period | null): VehicleSearch {
   const catalogueQuery = useVehicles();
   const searchQuery = useVehicles(toRangeFilter(ride));
 
+  // Browse stays mounted under other screens, while bookings and expiring holds change its list.
+  const { refetch: refetchSearch } = searchQuery;
+  useFocusEffect(useCallback(() => void refetchSearch({ cancelRefetch: false }), [refetchSearch]));
+
   function getDateCheck(): DateCheck {
     if (!ride) return 'none';
     if (isOffline || searchQuery.isError) return 'failed';
@@ -32,6 +38,6 @@ export function useVehicleSearch(ride: Period | null): VehicleSearch {
     data: dateCheck === 'passed' ? searchQuery.data : catalogueQuery.data,
     error: catalogueQuery.error,
     dateCheck,
-    refetch: () => Promise.all([catalogueQuery.refetch(), ride && searchQuery.refetch()]),
+    refetch: () => Promise.all([catalogueQuery.refetch(), ride && refetchSearch()]),
   };
 }

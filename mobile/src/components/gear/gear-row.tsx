@@ -1,7 +1,7 @@
 import { calculateLineTotal, formatRupees } from '@zoji/core';
 import type { AvailableGearItem } from '@zoji/core/contract';
 import { useContext, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { GearIcon } from '@/components/art/gear-icon';
 import { IconTile } from '@/components/common/icon-tile';
@@ -14,6 +14,8 @@ import { useTranslation } from '@/context/language-context';
 import { useTheme } from '@/context/theme-context';
 
 const LOW_STOCK_THRESHOLD = 3;
+/** With less room than this, times the font scale, the stepper moves to its own line. */
+const MIN_TEXT_WIDTH = 72;
 
 interface GearRowProps {
   item: AvailableGearItem;
@@ -33,6 +35,7 @@ export function GearRow({
 }: GearRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const parentSurface = useContext(SurfaceContext);
   const { available, dayRate } = item;
   const isSelected = qty > 0;
@@ -43,12 +46,14 @@ export function GearRow({
   return (
     <SurfaceContext value={isSelected ? 'tint' : parentSurface}>
       <Row
+        wrap
         gap="md"
+        justify="flex-end"
         testID={`gear-${item.name}`}
         style={[styles.row, isSelected && { backgroundColor: colors.tint }]}
       >
         <IconTile icon={<GearIcon icon={item.icon} size={28} color={colors[nameColor]} />} />
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text weight="medium" color={nameColor}>
             {item.name}
           </Text>
@@ -71,5 +76,5 @@ export function GearRow({
 
 const styles = StyleSheet.create({
   row: { padding: spacing.sm, borderRadius: radius.lg },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1 },
 });

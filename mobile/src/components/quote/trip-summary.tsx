@@ -42,7 +42,7 @@ export function TripSummary({ vehicle, quote }: { vehicle: Vehicle; quote: Quote
     <Card testID="trip-summary" style={styles.card}>
       <VehicleRow
         vehicle={vehicle}
-        subtitle={`${t(`common.vehicleType.${vehicle.type}`)} · ${vehicle.plate}`}
+        subtitle={vehicle.plate}
         trailing={
           <IconButton
             icon="calendar-edit"

@@ -42,15 +42,16 @@ export interface DraftQuote {
 export function useDraftQuote({ trip, ...rates }: LoadedDraft, bookError: unknown): DraftQuote {
   const ride = getRidePeriod(trip);
   const dateError = useDateError(ride);
-  const { data: serverQuote, error: quoteError, refetch } = useQuote(trip);
   const liveHold = useLiveHold();
   const hold = liveHold && isSameTrip(liveHold, trip) ? liveHold : undefined;
-  const confirmedBooking = useMyBookings('upcoming').data?.find(
+  const upcomingQuery = useMyBookings('upcoming');
+  const confirmedBooking = upcomingQuery.data?.find(
     (booking) => booking.status === 'confirmed' && isSameTrip(booking, trip),
   );
 
   // An existing booking keeps its price and dates, whatever a new quote would now say.
   const booking = confirmedBooking ?? hold;
+  const { data: serverQuote, error: quoteError, refetch } = useQuote(booking ? undefined : trip);
   const dateRefusal =
     dateError &&
     new ApiError('invalid_dates', {
@@ -64,7 +65,7 @@ export function useDraftQuote({ trip, ...rates }: LoadedDraft, bookError: unknow
     hold,
     otherHold: hold ? undefined : liveHold,
     confirmedBooking,
-    isPriceUnchecked: !booking && quoteError !== null && !isRefusal(quoteError),
-    refetch: () => refetch(),
+    isPriceUnchecked: quoteError !== null && !isRefusal(quoteError),
+    refetch: () => (booking ? upcomingQuery.refetch() : refetch()),
   };
 }

@@ -1,11 +1,13 @@
 import type { Vehicle } from '@zoji/core/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/common/icon';
 import { Row } from '@/components/common/row';
 import { Text } from '@/components/common/text';
 import { useTranslation } from '@/context/language-context';
+
+const MIN_SINGLE_ROW_WIDTH = 375;
 
 const SPECS = [
   { field: 'engineCc', icon: 'engine-outline' },
@@ -16,6 +18,8 @@ const SPECS = [
 
 export function VehicleSpecs({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width < MIN_SINGLE_ROW_WIDTH * fontScale;
   const knownSpecs = SPECS.flatMap((spec) => {
     const value = vehicle[spec.field];
     return value === null ? [] : [{ ...spec, value }];
@@ -25,9 +29,9 @@ export function VehicleSpecs({ vehicle }: { vehicle: Vehicle }): ReactNode {
   return (
     <Row wrap>
       {knownSpecs.map(({ field, icon, value }) => (
-        <Row key={field} accessible style={styles.spec}>
+        <Row key={field} accessible style={[styles.spec, hasTwoColumns && styles.half]}>
           <Icon name={icon} size={20} color="accentText" />
-          <View>
+          <View style={styles.texts}>
             <Text variant="label" weight="medium">
               {t(`vehicle.specs.${field}.value`, { value })}
             </Text>
@@ -43,4 +47,6 @@ export function VehicleSpecs({ vehicle }: { vehicle: Vehicle }): ReactNode {
 
 const styles = StyleSheet.create({
   spec: { flexGrow: 1 },
+  half: { flexBasis: '45%' },
+  texts: { flexShrink: 1 },
 });
