@@ -27,8 +27,8 @@ export function BookingProblemBanner({ refusal, failure }: BookingProblemBannerP
         <Button
           variant="outline"
           size="small"
-          title={t('quote.refusal.contactSupport')}
-          onPress={() => router.dismissTo('/support')}
+          title={t('quote.refusal.checkDateOfBirth')}
+          onPress={() => router.push('/account/profile')}
         />
       </Banner>
     );

@@ -1,5 +1,7 @@
 import { getRidePeriod, isSameTrip } from '@zoji/core';
 import type { Booking, Quote } from '@zoji/core/contract';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 
 import { ApiError, type ApiErrorCode } from '@/api-client/api-error';
 import { useMyBookings } from '@/api-client/bookings';
@@ -52,6 +54,9 @@ export function useDraftQuote({ trip, ...rates }: LoadedDraft, bookError: unknow
   // An existing booking keeps its price and dates, whatever a new quote would now say.
   const booking = confirmedBooking ?? hold;
   const { data: serverQuote, error: quoteError, refetch } = useQuote(booking ? undefined : trip);
+  const refetchSource = booking ? upcomingQuery.refetch : refetch;
+  useFocusEffect(useCallback(() => void refetchSource({ cancelRefetch: false }), [refetchSource]));
+
   const dateRefusal =
     dateError &&
     new ApiError('invalid_dates', {
@@ -66,6 +71,6 @@ export function useDraftQuote({ trip, ...rates }: LoadedDraft, bookError: unknow
     otherHold: hold ? undefined : liveHold,
     confirmedBooking,
     isPriceUnchecked: quoteError !== null && !isRefusal(quoteError),
-    refetch: () => (booking ? upcomingQuery.refetch() : refetch()),
+    refetch: () => refetchSource(),
   };
 }

@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { Trip } from '@zoji/core';
 import type { Quote } from '@zoji/core/contract';
-import { useNavigation } from 'expo-router';
-import { useState } from 'react';
+import { useFocusEffect, useNavigation } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 import { ApiError } from '@/api-client/api-error';
 import { invalidateCatalogue } from '@/api-client/query-scopes';
@@ -31,6 +31,9 @@ export function useTripBooking(trip: Trip): TripBooking {
   const openSignIn = useOpenSignIn();
   const { refetch: refetchCalendar } = useVehicleAvailability(trip.vehicleId);
   const [failure, setFailure] = useState<BookingFailure>();
+  const clearFailure = useCallback(() => setFailure(undefined), []);
+  // The cause, such as a mistyped date of birth, may have been corrected on another screen.
+  useFocusEffect(clearFailure);
 
   async function handleError(error: unknown): Promise<void> {
     const code = error instanceof ApiError ? error.code : undefined;
@@ -55,5 +58,5 @@ export function useTripBooking(trip: Trip): TripBooking {
     }
   }
 
-  return { bookQuote, isPending, failure, clearFailure: () => setFailure(undefined) };
+  return { bookQuote, isPending, failure, clearFailure };
 }
