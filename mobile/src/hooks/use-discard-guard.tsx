@@ -1,4 +1,5 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigationContainerRef } from 'expo-router';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
@@ -14,7 +15,9 @@ interface DiscardGuard {
 /** While `isDirty`, asks before the header, a swipe or Android back removes the screen. */
 export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  // The screen's own `dispatch` sets its key as the action's source. A parent stack does not have
+  // that key, and would ignore the replace action that leaves a deep-linked screen.
+  const navigation = useNavigationContainerRef();
   const isLeaveAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
