@@ -61,7 +61,7 @@ export function ConflictSheet({ error, resource, onClose }: ConflictSheetProps):
               variant="outline"
               icon="swap-horizontal"
               title={t(`catalogue.${resource}.conflictAction`)}
-              onPress={() => openRoute(`/staff/change/${booking.id}?cause=hub`)}
+              onPress={() => openRoute(`/staff/change/${booking.id}?cause=hub&tab=${resource}`)}
             />
           )}
         </Card>

@@ -110,7 +110,7 @@ export const catalogue = {
     title: 'Photos',
     choose: 'Add photos',
     take: 'Take photo',
-    hint: 'Up to %{count} photos of %{megabytes} MB each. Renters see the first one on Browse. Location data is removed.',
+    hint: 'Up to %{count} photos of %{megabytes} MB each. Landscape fits best. Location data is removed.',
     full: 'A vehicle can have %{count} photos. Remove one to add another.',
     none: 'No photo yet',
     cover: 'Cover photo',
