@@ -9,7 +9,6 @@ import { Divider } from '@/components/common/divider';
 import { Icon } from '@/components/common/icon';
 import { ListRow } from '@/components/common/list-row';
 import { Row } from '@/components/common/row';
-import { SectionTitle } from '@/components/common/section-title';
 import { Text } from '@/components/common/text';
 import { useTranslation } from '@/context/language-context';
 import { useSession } from '@/context/session-context';
@@ -87,17 +86,17 @@ export function ChangeHistory({ booking }: { booking: Booking }): ReactNode {
   if (booking.changes.length === 0) return null;
 
   return (
-    <>
-      <SectionTitle title={t('changes.history.title')} />
-      <Card testID="change-history">
-        {[...booking.changes].reverse().map((change, index) => (
-          <Fragment key={change.id}>
-            {index > 0 && <Divider />}
-            <HistoryEntry change={change} isOwnBooking={user?.id === booking.userId} />
-          </Fragment>
-        ))}
-      </Card>
-    </>
+    <Card testID="change-history">
+      <Text variant="subheading" role="heading" aria-level={2}>
+        {t('changes.history.title')}
+      </Text>
+      {[...booking.changes].reverse().map((change, index) => (
+        <Fragment key={change.id}>
+          {index > 0 && <Divider />}
+          <HistoryEntry change={change} isOwnBooking={user?.id === booking.userId} />
+        </Fragment>
+      ))}
+    </Card>
   );
 }
 

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AmountRow } from '@/components/common/amount-row';
 import { Banner } from '@/components/common/banner';
 import { Button } from '@/components/common/button';
+import { Card } from '@/components/common/card';
 import { Checkbox } from '@/components/common/checkbox';
 import { Footer } from '@/components/common/footer';
 import { Screen } from '@/components/common/screen';
@@ -72,6 +73,20 @@ export function ChangeReview({
       footer={
         <View style={styles.footer}>
           {error ? <Banner tone="bad" message={error} /> : null}
+          <Footer amount={total} caption={t('changes.newTotal')} note={getBlockedReason()}>
+            <Button
+              title={t('changes.confirm')}
+              loading={isSaving}
+              disabled={isOffline || isUnconfirmed}
+              onPress={onConfirm}
+            />
+          </Footer>
+        </View>
+      }
+    >
+      <ChangeOutcome booking={booking} preview={preview} />
+      {(needsLicence || preview.requiresAgreement) && (
+        <Card>
           {needsLicence && (
             <Checkbox
               label={t(`changes.gearedLicence.${role}`)}
@@ -90,18 +105,8 @@ export function ChangeReview({
               onChange={setIsAgreed}
             />
           )}
-          <Footer amount={total} caption={t('changes.newTotal')} note={getBlockedReason()}>
-            <Button
-              title={t('changes.confirm')}
-              loading={isSaving}
-              disabled={isOffline || isUnconfirmed}
-              onPress={onConfirm}
-            />
-          </Footer>
-        </View>
-      }
-    >
-      <ChangeOutcome booking={booking} preview={preview} />
+        </Card>
+      )}
       <ChangeComparison booking={booking} preview={preview} />
       <SectionTitle title={t('changes.newPrice')} />
       {counterRecord ? (

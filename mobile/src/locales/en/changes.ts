@@ -66,7 +66,7 @@ export const changes = {
   },
   renterAgrees: 'The renter has agreed',
   agreedAmounts: 'to a total of %{total} and a deposit of %{deposit}',
-  tickToConfirm: 'Tick above to confirm.',
+  tickToConfirm: 'Tick the box at the top to confirm.',
   confirm: 'Confirm change',
   saved: 'Booking changed',
   final: {

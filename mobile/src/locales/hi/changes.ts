@@ -68,7 +68,7 @@ export const changes: typeof english = {
   renterAgrees: 'ग्राहक सहमत है',
   agreedAmounts: 'कुल %{total} और डिपॉज़िट %{deposit} पर',
   tickToConfirm: 'पक्का करने के लिए ऊपर टिक करें।',
-  confirm: 'बदलाव पक्का करें',
+  confirm: 'पक्का करें',
   saved: 'बुकिंग बदल दी गई',
   final: {
     title: 'यह बुकिंग बदली नहीं जा सकती',
