@@ -26,28 +26,27 @@ const FAMILIES = [
 ] as const;
 export type FontFamily = (typeof FAMILIES)[number];
 
-const characterSets = new Map<FontFamily, Set<string>>();
+/** Parsing a font for each document would take most of its time and memory. */
+const fontCache = new Map<string, Font>();
 
-export function getFontPath(family: FontFamily, weight: FontWeight): string {
+export function loadFont(family: FontFamily, weight: FontWeight): Font {
   const packageName = `@expo-google-fonts/${family.toLowerCase().replaceAll(' ', '-')}`;
   const fileName = `${family.replaceAll(' ', '')}_${WEIGHT_NAMES[weight]}.ttf`;
-  return resolveModulePath(`${packageName}/${WEIGHT_NAMES[weight]}/${fileName}`);
-}
+  const modulePath = `${packageName}/${WEIGHT_NAMES[weight]}/${fileName}`;
 
-function loadCharacterSet(family: FontFamily): Set<string> {
-  let characters = characterSets.get(family);
-  if (!characters) {
-    const font = parseFont(readFileSync(getFontPath(family, 'regular'))) as Font;
-    characters = new Set(font.characterSet.map((codePoint) => String.fromCodePoint(codePoint)));
-    characterSets.set(family, characters);
+  let font = fontCache.get(modulePath);
+  if (!font) {
+    font = parseFont(readFileSync(resolveModulePath(modulePath))) as Font;
+    fontCache.set(modulePath, font);
   }
-  return characters;
+  return font;
 }
 
 /** Returns the first family that has a glyph for every character of `text`. */
 export function findFontFamily(text: string): FontFamily | undefined {
+  const codePoints = Array.from(text, (character) => character.codePointAt(0) ?? 0);
   return FAMILIES.find((family) => {
-    const characters = loadCharacterSet(family);
-    return [...text].every((character) => characters.has(character));
+    const font = loadFont(family, 'regular');
+    return codePoints.every((codePoint) => font.hasGlyphForCodePoint(codePoint));
   });
 }

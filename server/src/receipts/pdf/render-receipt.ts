@@ -6,7 +6,6 @@ import type { ReceiptEntity } from '../../db/entities/receipt';
 import type { ReceiptContent } from './content-types';
 import { drawOverview } from './draw-overview';
 import { drawRule, drawTable, reserveSpace } from './draw-table';
-import { getFontPath, PRIMARY_FAMILY } from './fonts';
 import { CONTENT, FOOTER_TOP, PAGE, TEXT_STYLES } from './page-style';
 import { describeReceipt } from './receipt-content';
 import { drawText, measureTextHeight, type Pdf } from './text-block';
@@ -45,7 +44,6 @@ export function renderReceipt(
   const pdf = new PDFDocument({
     size: [PAGE.width, PAGE.height],
     margin: 0,
-    font: getFontPath(PRIMARY_FAMILY, 'regular'),
     bufferPages: true,
     pdfVersion: '1.5',
     lang: 'en-IN',

@@ -1,6 +1,6 @@
 import { sumBy } from '@zoji/core';
 
-import { type FontWeight, getFontPath } from './fonts';
+import { type FontWeight, loadFont } from './fonts';
 import { splitGraphemes, splitRuns, type TextRun } from './text-runs';
 
 export type Pdf = PDFKit.PDFDocument;
@@ -21,7 +21,7 @@ const LINE_HEIGHT = 1.5;
 const BASELINE_OFFSET = 1.1;
 
 function selectFont(pdf: Pdf, { family }: TextRun, { weight, size }: TextStyle): Pdf {
-  return pdf.font(getFontPath(family, weight), size);
+  return pdf.font(loadFont(family, weight), size);
 }
 
 function measureRuns(pdf: Pdf, runs: TextRun[], style: TextStyle): number {
@@ -30,6 +30,8 @@ function measureRuns(pdf: Pdf, runs: TextRun[], style: TextStyle): number {
 
 /** Wraps at spaces, and between graphemes only within a word that is wider than the column. */
 function wrapParagraph(paragraph: string, isWithinWidth: (line: string) => boolean): string[] {
+  if (paragraph && isWithinWidth(paragraph)) return [paragraph];
+
   const lines: string[] = [];
   let line = '';
   for (const word of paragraph.trim().split(/\s+/)) {

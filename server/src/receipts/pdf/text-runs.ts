@@ -60,7 +60,8 @@ export function splitRuns(line: string): TextRun[] {
       : { text: formatCodePoints(grapheme), family: PRIMARY_FAMILY, isShaped: false };
     const previous = runs.at(-1);
     // A run is shaped by the rules of its first script, so Devanagari cannot share one with Latin.
-    const isContinuation = previous?.family === run.family && previous.isShaped === run.isShaped;
+    const isContinuation =
+      previous?.family === run.family && (previous.isShaped === run.isShaped || grapheme === ' ');
     if (isContinuation) previous.text += run.text;
     else runs.push(run);
   }
