@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/card';
-import type { IconName } from '@/components/common/icon';
-import { IconTile } from '@/components/common/icon-tile';
+import { Icon, type IconName } from '@/components/common/icon';
 import { Row } from '@/components/common/row';
 import { Text } from '@/components/common/text';
 import type { ColorName } from '@/constants/colors';
@@ -33,15 +32,17 @@ export function FigureCard({
 }: FigureCardProps): ReactNode {
   return (
     <Card {...cardProps}>
-      <Row gap="md" align="flex-start">
-        <View style={styles.texts}>
-          <Text variant="label" weight="medium" role="heading" aria-level={2}>
+      <View>
+        <Row>
+          <Text weight="medium" role="heading" aria-level={2} style={styles.title}>
             {title}
           </Text>
-          <Text variant={large ? 'display' : 'title'}>{formatRupees(amount)}</Text>
-        </View>
-        <IconTile icon={icon} color="accentText" />
-      </Row>
+          <Icon name={icon} size={24} color="accentText" />
+        </Row>
+        <Text variant={large ? 'display' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
+          {formatRupees(amount)}
+        </Text>
+      </View>
       <Text variant="caption" color="textSoft">
         {definition}
       </Text>
@@ -51,5 +52,5 @@ export function FigureCard({
 }
 
 const styles = StyleSheet.create({
-  texts: { flex: 1 },
+  title: { flex: 1 },
 });

@@ -8,10 +8,11 @@ import { BottomSheet } from '@/components/common/bottom-sheet';
 import { Card } from '@/components/common/card';
 import { Divider } from '@/components/common/divider';
 import { Icon } from '@/components/common/icon';
-import { ListRow } from '@/components/common/list-row';
+import { IconTile } from '@/components/common/icon-tile';
 import { Row } from '@/components/common/row';
 import { SectionTitle } from '@/components/common/section-title';
 import { Text } from '@/components/common/text';
+import { Touchable } from '@/components/common/touchable';
 import { METHOD_ICONS } from '@/constants/payment-method-icons';
 import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
@@ -57,18 +58,14 @@ export function MethodList({ report }: { report: MoneyReport }): ReactNode {
         {t('money.methods.definition')}
       </Text>
       {PAYMENT_METHODS.map((method) => (
-        <ListRow
-          key={method}
-          icon={METHOD_ICONS[method]}
-          title={t(`common.paymentMethod.${method}`)}
-          onPress={() => setOpenMethod(method)}
-          trailing={
-            <Row gap="xs">
-              <Text weight="medium">{formatRupees(report.byMethod[method].net)}</Text>
-              <Icon name="chevron-right" color="textSoft" />
-            </Row>
-          }
-        />
+        <Touchable key={method} onPress={() => setOpenMethod(method)} style={styles.method}>
+          <IconTile icon={METHOD_ICONS[method]} />
+          <Row wrap justify="space-between" style={styles.texts}>
+            <Text weight="medium">{t(`common.paymentMethod.${method}`)}</Text>
+            <Text weight="medium">{formatRupees(report.byMethod[method].net)}</Text>
+          </Row>
+          <Icon name="chevron-right" color="textSoft" />
+        </Touchable>
       ))}
       <Divider />
       <AmountRow emphasis label={t('money.methods.total')} amount={report.total.net} />
@@ -86,5 +83,7 @@ export function MethodList({ report }: { report: MoneyReport }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  method: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  texts: { flex: 1, rowGap: 0, paddingLeft: spacing.sm },
   breakdown: { gap: spacing.md },
 });

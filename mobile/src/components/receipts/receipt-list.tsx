@@ -40,8 +40,8 @@ function ReceiptRow({ receipt, isOffline }: { receipt: Receipt; isOffline: boole
   return (
     <ListRow
       icon={KIND_ICONS[receipt.kind]}
-      title={`${t(`money.receipts.kind.${receipt.kind}`)} · ${formatRupees(receipt.amount)}`}
-      subtitle={`${receipt.number} · ${formatDateWithYear(receipt.issuedAt)}`}
+      title={t(`money.receipts.kind.${receipt.kind}`)}
+      subtitle={`${formatRupees(receipt.amount)} · ${formatDateWithYear(receipt.issuedAt)}\n${receipt.number}`}
       onPress={isOffline ? undefined : handlePress}
       trailing={
         isDownloading ? (

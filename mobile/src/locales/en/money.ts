@@ -37,7 +37,7 @@ export const money = {
     title: 'By method',
     definition: 'Everything in less everything out, deposits included.',
     total: 'All methods',
-    net: 'In less out',
+    net: 'Net total',
     keptCaption: 'From money paid this way earlier',
     compare: {
       online:
