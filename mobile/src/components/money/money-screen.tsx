@@ -22,13 +22,20 @@ export function MoneyScreen(): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const today = toHubDate(useServerNow(MINUTE_MS));
-  const [selectedPeriod, setSelectedPeriod] = useState<ReportPeriod>();
+  const [unit, setUnit] = useState<ReportPeriod['unit']>('day');
+  // Null follows `today`, which changes at midnight and when the server's time first arrives.
+  const [selectedDate, setSelectedDate] = useState<string | null>(null);
   const [isExportOpen, setIsExportOpen] = useState(false);
 
-  const period = selectedPeriod ?? { unit: 'day', date: today };
+  const period = { unit, date: selectedDate ?? today };
   const range = getPeriodRange(period);
   const reportQuery = useMoneyReport(range);
   const isOutdated = reportQuery.data !== undefined && (isOffline || reportQuery.isError);
+
+  function selectPeriod(selected: ReportPeriod): void {
+    setUnit(selected.unit);
+    setSelectedDate(selected.date === today ? null : selected.date);
+  }
 
   return (
     <Screen
@@ -45,7 +52,7 @@ export function MoneyScreen(): ReactNode {
       }
       onRefresh={reportQuery.refetch}
     >
-      <PeriodPicker period={period} today={today} onChange={setSelectedPeriod} />
+      <PeriodPicker period={period} today={today} onChange={selectPeriod} />
       {isOutdated && (
         <Banner
           tone="warn"
@@ -62,9 +69,7 @@ export function MoneyScreen(): ReactNode {
         />
       )}
       <QueryView query={reportQuery} skeleton={<ReportSkeleton />}>
-        {(report) => (
-          <ReportView report={report} unit={period.unit} isCurrent={range.to >= today} />
-        )}
+        {(report) => <ReportView report={report} unit={unit} isCurrent={range.to >= today} />}
       </QueryView>
       {isExportOpen && <ExportSheet period={period} onClose={() => setIsExportOpen(false)} />}
     </Screen>
