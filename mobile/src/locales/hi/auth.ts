@@ -1,7 +1,7 @@
 import type { auth as english } from '../en/auth';
 
 export const auth: typeof english = {
-  quoteSaved: 'आपका कोटेशन सेव है',
+  quoteSaved: 'कोटेशन सेव है',
   phone: {
     title: 'आपका नंबर क्या है?',
     subtitle: 'हम SMS से 6 अंकों का कोड भेजेंगे। पासवर्ड की ज़रूरत नहीं।',
