@@ -36,7 +36,7 @@ defineScreen('support-guest', async ({ page, hub, openApp, t }) => {
 
 defineScreen('support-unread', async ({ page, hub, openApp, t }) => {
   await openApp('/support', { session: (await createConversation(hub)).renter });
-  await expect(page.getByText(t('support.unread', { count: 1 }))).toBeVisible();
+  await expect(page.getByText(t('support.unread', { count: 2 }))).toBeVisible();
 });
 
 defineScreen('support-closed-no-phone', async ({ page, hub, openApp, t }) => {

@@ -41,7 +41,8 @@ export function Composer({ chat, bookingId, closedNotice, onSend }: ComposerProp
   const booking = useBooking(bookingId).data;
   const attachedBooking = booking && !isDetached ? toAttachedBooking(booking) : null;
   const parsedDraft = messageTextSchema.safeParse(draft);
-  const error = isErrorShown && !parsedDraft.success ? describeInvalidDraft(draft, t) : undefined;
+  if (isErrorShown && parsedDraft.success) setIsErrorShown(false);
+  const error = isErrorShown ? describeInvalidDraft(draft, t) : undefined;
   const isClosed = Boolean(closedNotice);
 
   function submitDraft(): void {

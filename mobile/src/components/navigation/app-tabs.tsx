@@ -33,8 +33,16 @@ export function AppTabs(): ReactNode {
   const isStaff = useSession().user?.role === 'staff';
   const screenOptions = useTabBarOptions();
   const unreadCount = useUnreadCount();
-  const tabBarBadge = unreadCount > 0 ? unreadCount : undefined;
   useStaffLanding(isStaff);
+
+  function addUnreadBadge(options: BottomTabNavigationOptions): BottomTabNavigationOptions {
+    if (unreadCount === 0) return options;
+    return {
+      ...options,
+      tabBarBadge: unreadCount,
+      tabBarAccessibilityLabel: `${options.title}, ${t('support.unread', { count: unreadCount })}`,
+    };
+  }
 
   return (
     <Tabs screenOptions={screenOptions} screenListeners={{ tabPress: () => void selectionAsync() }}>
@@ -53,10 +61,9 @@ export function AppTabs(): ReactNode {
         />
         <Tabs.Screen
           name="inbox"
-          options={{
-            ...buildTabOptions(t('common.tabs.inbox'), 'inbox', 'inbox-outline'),
-            tabBarBadge,
-          }}
+          options={addUnreadBadge(
+            buildTabOptions(t('common.tabs.inbox'), 'inbox', 'inbox-outline'),
+          )}
         />
       </Tabs.Protected>
       <Tabs.Screen
@@ -74,10 +81,9 @@ export function AppTabs(): ReactNode {
         />
         <Tabs.Screen
           name="support"
-          options={{
-            ...buildTabOptions(t('common.tabs.support'), 'chat', 'chat-outline'),
-            tabBarBadge,
-          }}
+          options={addUnreadBadge(
+            buildTabOptions(t('common.tabs.support'), 'chat', 'chat-outline'),
+          )}
         />
       </Tabs.Protected>
       <Tabs.Screen
