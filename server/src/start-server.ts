@@ -20,26 +20,22 @@ export interface ServerOptions extends AppOptions {
  * connections, lets running requests and jobs finish, and closes the database pool.
  */
 export async function startServer(context: ServerContext, options: ServerOptions): Promise<number> {
-  const jobs = await startJobs(context, options.databaseUrl);
   const server = createServer(createApp(context, options)).listen(options.port, options.host);
   await once(server, 'listening');
+  const jobs = startJobs(context, options.databaseUrl);
 
-  async function shutDown(cause: 'signal' | 'job_runner_stopped'): Promise<void> {
+  async function shutDown(): Promise<void> {
     if (!server.listening) return;
-    context.logger.info({ cause }, 'Shutting down');
+    context.logger.info('Shutting down');
     // A keep-alive connection would otherwise stay open after its running request has finished.
     setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
     setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
-    const serverClosed = once(server.close(), 'close');
-    if (cause === 'signal') await jobs.stop();
-    await serverClosed;
+    await Promise.all([once(server.close(), 'close'), jobs.stop()]);
     await context.dataSource.destroy();
     // An adapter may keep its own sockets or timers open.
-    process.exit(cause === 'signal' ? 0 : 1);
+    process.exit(0);
   }
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void shutDown('signal'));
-  // The runner stops itself after a long database outage, and then no refund would be retried.
-  void jobs.promise.then(() => shutDown('job_runner_stopped'));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void shutDown());
 
   return (server.address() as AddressInfo).port;
 }

@@ -1,70 +1,63 @@
-import { MINUTE_MS, SECOND_MS } from '@zoji/core';
-import { type AddJobFunction, Logger, run, type Runner, type TaskList } from 'graphile-worker';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 
-import { deleteExpiredSessions } from '../auth/sessions';
-import { deleteExpiredCodes } from '../auth/sign-in-codes';
-import { expireStaleHolds } from '../bookings/expire-holds';
-import { reconcileDueOrders } from '../bookings/reconcile-orders';
+import { Logger, run, type RunnerOptions } from 'graphile-worker';
+import pg from 'pg';
+
 import type { ServerContext } from '../context';
-import { sendDueRefunds } from '../payments/send-refunds';
-import { deleteUnusedPhotos } from '../photos/photo-store';
+import { createTaskList, CRONTAB, schedulePaymentSweeps } from './tasks';
 
-const PAYMENT_SWEEP_INTERVAL_MS = 10 * SECOND_MS;
-
-// No task is retried (max=1): each reads its work from the tables, so its next run catches up.
-const CRONTAB = `
-* * * * * schedule_payment_sweeps ?max=1&jobKey=schedule_payment_sweeps
-* * * * * expire_holds ?max=1&jobKey=expire_holds
-30 21 * * * delete_expired_rows ?max=1&jobKey=delete_expired_rows
-`;
-
-/** Cron's resolution is one minute, so each tick queues the sweeps of the minute that follows. */
-async function schedulePaymentSweeps(addJob: AddJobFunction): Promise<void> {
-  for (let delayMs = 0; delayMs < MINUTE_MS; delayMs += PAYMENT_SWEEP_INTERVAL_MS) {
-    await addJob(
-      'sweep_payments',
-      {},
-      {
-        runAt: new Date(Date.now() + delayMs),
-        jobKey: `sweep_payments:${delayMs}`,
-        maxAttempts: 1,
-      },
-    );
-  }
-}
-
-function createTaskList(context: ServerContext): TaskList {
-  return {
-    schedule_payment_sweeps: (_payload, { addJob }) => schedulePaymentSweeps(addJob),
-    sweep_payments: async () => {
-      await reconcileDueOrders(context);
-      await sendDueRefunds(context);
-    },
-    expire_holds: () => expireStaleHolds(context),
-    delete_expired_rows: async () => {
-      await deleteExpiredSessions(context);
-      await deleteExpiredCodes(context);
-      await deleteUnusedPhotos(context);
-    },
-  };
-}
+const POOL_SIZE = 3;
+const RESTART_DELAY_MS = 2000;
 
 /** Starts the background jobs. Instances share one queue, so each job runs on one of them. */
-export async function startJobs(context: ServerContext, databaseUrl: string): Promise<Runner> {
-  const runner = await run({
-    connectionString: databaseUrl,
+export function startJobs(
+  context: ServerContext,
+  databaseUrl: string,
+): { stop: () => Promise<void> } {
+  const logError = (error: unknown): void => context.logger.error({ error }, 'Job queue error');
+  const pgPool = new pg.Pool({ connectionString: databaseUrl, max: POOL_SIZE })
+    .on('error', logError)
+    .on('connect', (client) => client.on('error', logError));
+
+  const options: RunnerOptions = {
+    pgPool,
     concurrency: 2,
-    maxPoolSize: 3,
     noHandleSignals: true,
-    // Only batched releases are retried. Without batching, a connection lost while a job is being
-    // released is an unhandled rejection, which ends the process.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     crontab: CRONTAB,
     taskList: createTaskList(context),
+    // If the connection is lost while a job's result is written, a batched write stops the runner,
+    // which is restarted below. An unbatched write would be an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level, message) => {
-      if (String(level) === 'error') context.logger.error({ error: message }, 'Job queue error');
+      if (String(level) === 'error') logError(message);
     }),
-  });
-  await schedulePaymentSweeps(runner.addJob);
-  return runner;
+  };
+
+  const stopController = new AbortController();
+  const stopRequested = once(stopController.signal, 'abort');
+
+  async function runQueue(): Promise<void> {
+    // graphile-worker keeps its state per options object, so each runner gets a new one.
+    const runner = await run({ ...options });
+    await schedulePaymentSweeps(runner.addJob).catch(logError);
+    await Promise.race([runner.promise, stopRequested]);
+    if (stopController.signal.aborted) await runner.stop();
+  }
+
+  async function superviseQueue(): Promise<void> {
+    while (!stopController.signal.aborted) {
+      await runQueue().catch(logError);
+      await Promise.race([sleep(RESTART_DELAY_MS), stopRequested]);
+    }
+    await pgPool.end();
+  }
+
+  const stopped = superviseQueue();
+  return {
+    stop: () => {
+      stopController.abort();
+      return stopped;
+    },
+  };
 }
