@@ -22,6 +22,27 @@ test('a renter who is 17 at pickup sees the quote and is blocked at Book', async
   await expect(flow.getTestId('price-total')).toContainText('₹5,310');
 });
 
+test('correcting a mistyped date of birth lifts the age refusal', async ({
+  page,
+  hub,
+  openApp,
+  guard,
+  flow,
+  vehicle,
+}) => {
+  guard.allowHttpStatus(409);
+  const renter = await hub.createRenter({ dateOfBirth: '2010-04-20' });
+  await openApp(`/vehicle/${vehicle.id}`, { session: renter });
+  await flow.openQuote(...RIDE_DATES);
+
+  await flow.getButton('Check your date of birth').click();
+  await page.getByRole('textbox', { name: 'Date of birth' }).fill('20/04/2001');
+  await flow.getButton('Save').click();
+
+  await expect(flow.getButton('Book')).toBeEnabled();
+  await expect(flow.getText('Renters must be 18 or over')).toHaveCount(0);
+});
+
 test('a price that changed before Book is shown, and only then held', async ({
   hub,
   openApp,
@@ -128,7 +149,8 @@ test('a live hold for the same trip keeps its price after a rate change', async 
   });
   await openApp(`/vehicle/${vehicle.id}`, { session: renter });
 
-  await flow.openQuote(...RIDE_DATES);
+  await flow.openGear(...RIDE_DATES);
+  await flow.getButton('Continue').click();
 
   await expect(flow.getButton('Pay advance')).toBeVisible();
   await expect(flow.getTestId('price-total')).toContainText('₹5,310');
