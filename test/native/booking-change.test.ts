@@ -14,7 +14,7 @@ import { renderApp } from './support/render-app';
 async function confirmChange() {
   await pressButton('Review change');
   await pressButton('Confirm change');
-  await screen.findByTestId('change-history');
+  await screen.findByText('Booking changed');
 }
 
 test('a renter moves the dates of a booking', async () => {
