@@ -28,6 +28,7 @@ test('a scanned code opens its pickup, which is then recorded', async () => {
   const { staff, booking } = await createDuePickup(hub);
   setCameraPermission(true);
   renderApp({ url: '/staff/scan', session: staff });
+  await screen.findByText('Scan a booking');
   fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', { data: booking.code });
 
   await screen.findByText('Check the originals');

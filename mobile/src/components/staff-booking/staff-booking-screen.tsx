@@ -45,7 +45,6 @@ function RenterCard({ booking }: { booking: Booking }): ReactNode {
   return (
     <Card>
       <ListRow
-        icon="account-outline"
         title={getRenterName(booking, t)}
         subtitle={booking.renter ? formatPhone(booking.renter.phone) : undefined}
         trailing={
