@@ -5,7 +5,7 @@ import type { ServerContext } from '../context';
 import { createNotFoundError } from '../http/api-error';
 import { type BookingRow, toBooking, type ViewOptions } from './booking-view';
 
-const BOOKING_ROWS_SQL = `
+export const BOOKING_ROWS_SQL = `
   SELECT booking.*,
     (SELECT photos FROM vehicle WHERE vehicle.id = booking."vehicleId"),
     (SELECT coalesce(json_agg(booking_gear ORDER BY name), '[]')
