@@ -61,6 +61,7 @@ export function CodeInput({ error, onChange, ...inputProps }: CodeInputProps): R
         onChangeText={(text) => onChange(extractCode(text))}
         renderCell={renderCell}
         rootStyle={styles.cells}
+        textInputStyle={styles.input}
       />
     </Field>
   );
@@ -68,6 +69,8 @@ export function CodeInput({ error, onChange, ...inputProps }: CodeInputProps): R
 
 const styles = StyleSheet.create({
   cells: { gap: spacing.sm, maxWidth: 400, marginBottom: spacing.xs },
+  // The cells draw the digits, which would otherwise also show faintly in the input above them.
+  input: { color: 'transparent' },
   cell: {
     flex: 1,
     minHeight: 60,

@@ -1,4 +1,4 @@
-import { useRouter, type Href } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import { useSession } from '@/context/session-context';
@@ -20,7 +20,7 @@ export function SignInScreen({ returnTo }: { returnTo?: string }): ReactNode {
 
   useEffect(() => {
     // After a reload the destination is not in the stack, and `dismissTo` replaces this screen.
-    if (role) router.dismissTo(getSignInDestination(returnTo, role) as Href);
+    if (role) router.dismissTo(getSignInDestination(returnTo, role));
   }, [role, returnTo, router]);
 
   return <Step flow={flow} isForQuote={returnTo === '/booking/quote'} />;

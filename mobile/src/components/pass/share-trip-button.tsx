@@ -26,7 +26,7 @@ export function ShareTripButton({ booking, hub }: { booking: Booking; hub?: Sett
       variant="outline"
       icon="share-variant-outline"
       label={t('common.share')}
-      onPress={shareTrip}
+      onPress={() => void shareTrip()}
     />
   );
 }
