@@ -13,6 +13,7 @@ import { showToast } from '@/components/common/toast';
 import { useTranslation } from '@/context/language-context';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useErrorMessage } from '@/hooks/use-error-message';
+import { useFieldMessage } from '@/hooks/use-field-message';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import type { TranslationKey } from '@/locales';
@@ -40,6 +41,12 @@ interface EditorScreenProps<Values extends FieldValues, Output> extends EditorOp
   children: ReactNode;
 }
 
+/** Flattens react-hook-form's errors, which are nested like the form's values. */
+function listErrorMessages(errors: object): string[] {
+  if ('message' in errors && typeof errors.message === 'string') return [errors.message];
+  return Object.values(errors).filter(Boolean).flatMap(listErrorMessages);
+}
+
 /** A form that saves and goes back. It keeps its text after a refusal and asks before leaving. */
 export function EditorScreen<Values extends FieldValues, Output>({
   form,
@@ -54,6 +61,7 @@ export function EditorScreen<Values extends FieldValues, Output>({
 }: EditorScreenProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const getFieldMessage = useFieldMessage();
   const navigation = useNavigation();
   const goBack = useGoBack(fallbackHref);
   const isOffline = useIsOffline();
@@ -87,7 +95,9 @@ export function EditorScreen<Values extends FieldValues, Output>({
   });
 
   const disabledReason = isOffline ? t('common.offline.actionDisabled') : busyReason;
-  const errorNote = Object.keys(errors).length > 0 ? t('catalogue.form.hasErrors') : undefined;
+  // The footer can cover the line below the focused field, so it repeats a single error in full.
+  const [firstError, secondError] = listErrorMessages(errors);
+  const errorNote = secondError ? t('catalogue.form.hasErrors') : getFieldMessage(firstError);
   const hasFailed = Boolean(saveError) && !getConflictingBookings(saveError);
 
   return (
