@@ -38,9 +38,12 @@ export function ThreadCard({ thread }: { thread: SupportThread }): ReactNode {
           {booking ? (
             <ThreadBooking booking={booking} />
           ) : (
-            <Card>
+            <Card style={styles.noBooking}>
+              <Text variant="label" weight="medium">
+                {formatPhone(renter.phone)}
+              </Text>
               <Text variant="caption" color="textSoft">
-                {t('support.inbox.noBooking')} · {formatPhone(renter.phone)}
+                {t('support.inbox.noBooking')}
               </Text>
             </Card>
           )}
@@ -54,4 +57,5 @@ export function ThreadCard({ thread }: { thread: SupportThread }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: spacing.md, marginBottom: spacing.md },
   booking: { flex: 1 },
+  noBooking: { gap: 0, paddingVertical: spacing.sm },
 });

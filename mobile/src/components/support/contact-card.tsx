@@ -2,7 +2,7 @@ import { formatPhone } from '@zoji/core';
 import type { Settings } from '@zoji/core/contract';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/common/badge';
 import { Button } from '@/components/common/button';
@@ -14,6 +14,9 @@ import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useSupportHours } from '@/hooks/use-support-hours';
 import { callPhone } from '@/utils/call-phone';
+
+/** In a shorter window the illustration would push Call and Chat out of view. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 660;
 
 function HoursBadge(): ReactNode {
   const { t } = useTranslation();
@@ -33,12 +36,13 @@ function HoursBadge(): ReactNode {
 export function ContactCard({ settings }: { settings: Settings }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
+  const { height } = useWindowDimensions();
   const { supportPhone, supportHours } = settings;
 
   return (
     <Card>
       <View style={styles.summary}>
-        <StateIllustration icon="headset" />
+        {height >= MIN_HEIGHT_FOR_ILLUSTRATION && <StateIllustration icon="headset" />}
         <View>
           <Text variant="heading" role="heading" aria-level={2} align="center">
             {t('support.contactTitle')}
