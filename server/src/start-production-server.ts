@@ -1,5 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
+import { destination } from 'pino';
+
 import { attributeErrorToSetting, ConfigurationError, parseConfig } from './config';
 import type { Clock } from './context';
 import { createContext } from './create-context';
@@ -7,6 +9,9 @@ import { DEFAULT_LIMITS } from './http/limits';
 import { loadAdapters } from './load-adapters';
 import { createLogger } from './logger';
 import { startServer } from './start-server';
+
+/** Batches log lines, so that a request does not cost a write to stdout. */
+const LOG_BUFFERING = { sync: false, minLength: 8192, periodicFlush: 200 };
 
 async function startFromEnvironment(clock: Clock): Promise<void> {
   const config = parseConfig(process.env);
@@ -21,7 +26,7 @@ async function startFromEnvironment(clock: Clock): Promise<void> {
       ...adapters,
       clock,
       databaseUrl: config.DATABASE_URL,
-      logger: createLogger(config.LOG_LEVEL),
+      logger: createLogger(config.LOG_LEVEL, destination(LOG_BUFFERING)),
       limits: {
         ...DEFAULT_LIMITS,
         requestsPerAddress: { points: config.ZOJI_REQUESTS_PER_MINUTE, duration: 60 },

@@ -6,11 +6,18 @@ import {
   createConfirmedBooking,
   createGearItem,
   createHold,
+  createRenter,
   createStaff,
   createVehicle,
   expectError,
 } from './support/factories';
-import { advanceClock, createClient, setUpTestServer, toIso } from './support/test-server';
+import {
+  advanceClock,
+  createClient,
+  queryDatabase,
+  setUpTestServer,
+  toIso,
+} from './support/test-server';
 
 setUpTestServer();
 
@@ -89,6 +96,14 @@ describe('search', () => {
     await createVehicle({ type: 'scooter', active: false });
     const { body } = await createClient().get('/vehicles?type=scooter');
     expect(body.items.map(({ id }) => id)).toEqual([scooter.id]);
+  });
+
+  test('shows a rate that another instance has just changed', async () => {
+    const vehicle = await createVehicle();
+    await createClient().get('/vehicles').expect(200);
+    await queryDatabase('UPDATE vehicle SET "dayRate" = 170000 WHERE id = $1', [vehicle.id]);
+    const { body } = await createClient().get('/vehicles');
+    expect(body.items.at(-1)).toMatchObject({ id: vehicle.id, dayRate: 170_000 });
   });
 
   test('masks the plate', async () => {
@@ -179,5 +194,19 @@ describe('holds', () => {
     expect(await listBusyDays(vehicle, '2027-06', renter)).toEqual([]);
     expect(await getFreeStock(tent, '06-10 10:00', '06-13 10:00', renter)).toBe(2);
     await renter.post('/quotes').send(trip).expect(200);
+  });
+});
+
+describe('excludeBookingId', () => {
+  test.each([
+    ['its renter', (renter) => renter, 0],
+    ['staff', () => createStaff(), 0],
+    ['another renter', () => createRenter(), 1],
+    ['a guest', () => createClient(), 1],
+  ])('is honoured or ignored for %s', async (_label, getCaller, expectedPeriodCount) => {
+    const { renter, booking } = await createConfirmedBooking();
+    const caller = await getCaller(renter);
+    const { body } = await caller.get(`/vehicles/${booking.vehicleId}/availability`).query({ excludeBookingId: booking.id });
+    expect(body.unavailable).toHaveLength(expectedPeriodCount);
   });
 });

@@ -81,7 +81,7 @@ const viewerQuerySchema = z.object({
   purpose: z.literal('walk_in').optional(),
 });
 
-const rangeQuerySchema = viewerQuerySchema.extend({
+const rangeQuerySchema = z.object({
   from: queryInstantSchema.optional(),
   to: queryInstantSchema.optional(),
 });
@@ -116,7 +116,7 @@ export const availabilityRoutes = {
   'GET /gear': {
     summary: 'List the active gear with its free stock over the range',
     access: 'public',
-    query: rangeQuerySchema,
+    query: rangeQuerySchema.extend(viewerQuerySchema.shape),
     reply: createListSchema(availableGearItemSchema),
   },
 } as const satisfies RouteDefinitions;

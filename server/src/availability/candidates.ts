@@ -1,4 +1,5 @@
 // These queries fetch every row that could affect a range. The rules in core decide which do.
+// Rows are aggregated as JSON, which Node parses several times faster than individual rows.
 import { type Occupancy, type Period, SERVICE_BUFFER_MS, toHubDate } from '@zoji/core';
 import type { EntityManager } from 'typeorm';
 
@@ -7,8 +8,14 @@ import { LIVE_STATUS_SQL, PLANNED_PERIOD_SQL } from '../db/entities/booking';
 
 export interface BookingCandidate extends Occupancy {
   id: string;
-  userId: string;
+  /** Null for a swapped vehicle. */
+  userId: string | null;
   vehicleId: string;
+}
+
+export interface VehicleCandidates {
+  bookings: BookingCandidate[];
+  blocks: BlockEntity[];
 }
 
 export interface GearCandidate extends BookingCandidate {
@@ -17,7 +24,7 @@ export interface GearCandidate extends BookingCandidate {
 }
 
 function selectEpochMs(column: string): string {
-  return `round(date_part('epoch', "${column}") * 1000) AS "${column}"`;
+  return `(date_part('epoch', "${column}") * 1000)::bigint AS "${column}"`;
 }
 
 const CANDIDATE_COLUMNS = [
@@ -35,12 +42,25 @@ const CANDIDATE_CONDITION = `(
 
 // A vehicle that came back in a mid-ride swap, in the shape of a returned booking.
 const SWAPPED_VEHICLES_SQL = `
-  SELECT booking.id, "userId", swap."vehicleId", 'returned' AS status, "holdExpiresAt",
-    swap."occupiedFrom", "returnAt", swap."returnedAt"
-  FROM vehicle_swap swap JOIN booking ON booking.id = swap."bookingId"
-  WHERE swap."bufferEndsAt" > $1 AND swap."occupiedFrom" < $2`;
+  SELECT "bookingId" AS id, NULL::uuid AS "userId", "vehicleId", 'returned' AS status,
+    "occupiedFrom", "occupiedFrom" AS "holdExpiresAt", "returnedAt", "returnedAt" AS "returnAt"
+  FROM vehicle_swap WHERE "bufferEndsAt" > $1 AND "occupiedFrom" < $2`;
 
 const VEHICLE_CONDITION = '($4::uuid IS NULL OR "vehicleId" = $4)';
+
+// The next three statements take the result of `buildVehicleParameters`.
+export const BOOKING_CANDIDATES_SQL = `
+  SELECT ${CANDIDATE_COLUMNS} FROM booking WHERE ${CANDIDATE_CONDITION} AND ${VEHICLE_CONDITION}
+  UNION ALL
+  SELECT ${CANDIDATE_COLUMNS} FROM (${SWAPPED_VEHICLES_SQL}) booking WHERE ${VEHICLE_CONDITION}`;
+
+export const BLOCKS_JSON_SQL = `
+  SELECT coalesce(json_agg(block), '[]') FROM block
+  WHERE "to" >= $5 AND "from" <= $6 AND ${VEHICLE_CONDITION}`;
+
+const VEHICLE_CANDIDATES_SQL = `
+  SELECT coalesce(json_agg(candidate), '[]') AS bookings, (${BLOCKS_JSON_SQL}) AS blocks
+  FROM (${BOOKING_CANDIDATES_SQL}) candidate`;
 
 function buildRangeParameters(range: Period, now: number): (Date | null)[] {
   const isAffectedByOverdue = range.start < now + SERVICE_BUFFER_MS;
@@ -52,43 +72,46 @@ function buildRangeParameters(range: Period, now: number): (Date | null)[] {
 }
 
 /** A null `vehicleId` selects the whole fleet. */
-export function findBookingCandidates(
+export function buildVehicleParameters(
+  range: Period,
+  now: number,
+  vehicleId: string | null,
+): unknown[] {
+  return [
+    ...buildRangeParameters(range, now),
+    vehicleId,
+    toHubDate(range.start),
+    toHubDate(range.end),
+  ];
+}
+
+/** A null `vehicleId` selects the whole fleet. */
+export async function findVehicleCandidates(
   manager: EntityManager,
   range: Period,
   now: number,
   vehicleId: string | null,
-): Promise<BookingCandidate[]> {
-  return manager.query(
-    `SELECT ${CANDIDATE_COLUMNS} FROM booking WHERE ${CANDIDATE_CONDITION} AND ${VEHICLE_CONDITION}
-     UNION ALL
-     SELECT ${CANDIDATE_COLUMNS} FROM (${SWAPPED_VEHICLES_SQL}) booking WHERE ${VEHICLE_CONDITION}`,
-    [...buildRangeParameters(range, now), vehicleId],
+): Promise<VehicleCandidates> {
+  const [candidates] = await manager.query<[VehicleCandidates]>(
+    VEHICLE_CANDIDATES_SQL,
+    buildVehicleParameters(range, now, vehicleId),
   );
+  return candidates;
 }
 
-export function findGearCandidates(
+export async function findGearCandidates(
   manager: EntityManager,
   range: Period,
   now: number,
   gearItemIds: readonly string[],
 ): Promise<GearCandidate[]> {
-  return manager.query(
-    `SELECT ${CANDIDATE_COLUMNS}, "gearItemId", qty
-     FROM booking JOIN booking_gear ON booking_gear."bookingId" = booking.id
-     WHERE ${CANDIDATE_CONDITION} AND "gearItemId" = ANY($4)`,
+  const [{ candidates }] = await manager.query<[{ candidates: GearCandidate[] }]>(
+    `SELECT coalesce(json_agg(candidate), '[]') AS candidates FROM (
+       SELECT ${CANDIDATE_COLUMNS}, "gearItemId", qty
+       FROM booking JOIN booking_gear ON booking_gear."bookingId" = booking.id
+       WHERE ${CANDIDATE_CONDITION} AND "gearItemId" = ANY($4)
+     ) candidate`,
     [...buildRangeParameters(range, now), gearItemIds],
   );
-}
-
-/** A null `vehicleId` selects the whole fleet. */
-export function findBlockCandidates(
-  manager: EntityManager,
-  range: Period,
-  vehicleId: string | null,
-): Promise<BlockEntity[]> {
-  return manager.query(
-    `SELECT * FROM block
-     WHERE "to" >= $1 AND "from" <= $2 AND ($3::uuid IS NULL OR "vehicleId" = $3)`,
-    [toHubDate(range.start), toHubDate(range.end), vehicleId],
-  );
+  return candidates;
 }

@@ -2,32 +2,36 @@ import { getBlockedPeriod, getBookedPeriod, hasOverlap, type UnavailablePeriod }
 import type { EntityManager } from 'typeorm';
 
 import { type AvailabilityQuery, isCounted } from './availability-query';
-import { findBlockCandidates, findBookingCandidates } from './candidates';
+import { findVehicleCandidates, type VehicleCandidates } from './candidates';
 
 export interface VehicleUnavailablePeriod extends UnavailablePeriod {
   vehicleId: string;
 }
 
-/** Lists what overlaps `query.range`. A null `vehicleId` selects the whole fleet. */
-export async function findUnavailablePeriods(
-  manager: EntityManager,
-  vehicleId: string | null,
+/** Applies the availability rules to `candidates` and lists what overlaps `query.range`. */
+export function listUnavailablePeriods(
+  { bookings, blocks }: VehicleCandidates,
   query: AvailabilityQuery,
-): Promise<VehicleUnavailablePeriod[]> {
-  const { range, now } = query;
-  const bookings = await findBookingCandidates(manager, range, now, vehicleId);
-  const blocks = await findBlockCandidates(manager, range, vehicleId);
-
+): VehicleUnavailablePeriod[] {
   const periods = blocks.map((block) => ({
     vehicleId: block.vehicleId,
     ...getBlockedPeriod(block),
   }));
   for (const booking of bookings) {
-    const period = getBookedPeriod(booking, now);
-    if (period && isCounted(booking, query))
-      periods.push({ vehicleId: booking.vehicleId, ...period });
+    const period = isCounted(booking, query) && getBookedPeriod(booking, query.now);
+    if (period) periods.push({ vehicleId: booking.vehicleId, ...period });
   }
-  return periods.filter((period) => hasOverlap(period, range));
+  return periods.filter((period) => hasOverlap(period, query.range));
+}
+
+/** A null `vehicleId` selects the whole fleet. */
+export async function findUnavailablePeriods(
+  manager: EntityManager,
+  vehicleId: string | null,
+  query: AvailabilityQuery,
+): Promise<VehicleUnavailablePeriod[]> {
+  const candidates = await findVehicleCandidates(manager, query.range, query.now, vehicleId);
+  return listUnavailablePeriods(candidates, query);
 }
 
 export async function isVehicleAvailable(

@@ -1,11 +1,9 @@
 import { DAY_MS, findDateError, getRidePeriod, isSameTrip } from '@zoji/core';
 import type { Booking, Parsed, User } from '@zoji/core/contract';
-import { Between, type EntityManager, IsNull } from 'typeorm';
 
 import { assertNoDateError } from '../availability/date-validation';
 import type { ServerContext } from '../context';
 import { BookingEntity } from '../db/entities/booking';
-import { BookingGearEntity } from '../db/entities/booking-gear';
 import { createRateLimitError } from '../http/api-error';
 import { assertExpectedPrice, assertOfAge, getLockedUser, isExpectedPrice } from './booking-guards';
 import { insertBooking } from './insert-booking';
@@ -16,35 +14,6 @@ import { selectTripResources } from './trip-resources';
 
 type HoldRequest = Parsed<'POST /bookings', 'body'>;
 
-async function isRepeatedRequest(
-  manager: EntityManager,
-  hold: BookingEntity,
-  request: HoldRequest,
-): Promise<boolean> {
-  const gear = await manager.findBy(BookingGearEntity, { bookingId: hold.id });
-  return isSameTrip({ ...hold, gear }, request) && isExpectedPrice(hold, request);
-}
-
-async function assertWithinHoldLimit(
-  { manager, now }: LockScope,
-  userId: string,
-  maxHoldsPerDay: number,
-): Promise<void> {
-  const [oldestCounted] = await manager.find(BookingEntity, {
-    select: { createdAt: true },
-    where: {
-      userId,
-      createdById: IsNull(),
-      createdAt: Between(new Date(now - DAY_MS + 1), new Date(now)),
-    },
-    order: { createdAt: 'DESC' },
-    skip: maxHoldsPerDay - 1,
-    take: 1,
-  });
-  if (oldestCounted)
-    throw createRateLimitError('holdsPerDay', oldestCounted.createdAt.getTime() + DAY_MS - now);
-}
-
 async function findOrCreateHold(
   scope: LockScope,
   request: HoldRequest,
@@ -53,8 +22,8 @@ async function findOrCreateHold(
   const { manager, now } = scope;
   const renter = getLockedUser(scope);
 
-  const liveHold = await manager.findOneBy(BookingEntity, { userId: renter.id, status: 'held' });
-  if (liveHold && (await isRepeatedRequest(manager, liveHold, request))) return liveHold.id;
+  const { liveHold, recentHoldCount, oldestRecentHoldAt } = await loadAccountHolds(scope, renter.id);
+  if (liveHold && isSameTrip(liveHold, request) && isExpectedPrice(liveHold, request)) { return liveHold.id; }
 
   const range = getRidePeriod(request);
   assertNoDateError(findDateError(range, now));
@@ -62,7 +31,7 @@ async function findOrCreateHold(
   const resources = selectTripResources(scope, request);
   const quote = await quoteAvailableTrip(manager, resources, { range, now, viewer: renter });
   assertExpectedPrice(quote, request);
-  await assertWithinHoldLimit(scope, renter.id, maxHoldsPerDay);
+  if (oldestRecentHoldAt && recentHoldCount >= maxHoldsPerDay) { throw createRateLimitError('holdsPerDay', oldestRecentHoldAt.getTime() + DAY_MS - now); }
 
   if (liveHold) {
     await manager.update(BookingEntity, liveHold.id, {

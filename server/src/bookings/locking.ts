@@ -1,4 +1,4 @@
-import { type EntityManager, In } from 'typeorm';
+import type { EntityManager } from 'typeorm';
 
 import type { Clock, ServerContext } from '../context';
 import { BookingEntity } from '../db/entities/booking';
@@ -9,9 +9,6 @@ import { VehicleEntity } from '../db/entities/vehicle';
 import { createNotFoundError } from '../http/api-error';
 import { issueDueReceipts } from '../receipts/issue-receipts';
 import { expireHoldsOnResources } from './expire-holds';
-
-/** Excludes other lockers, but not the foreign key checks of unrelated inserts. */
-const ROW_LOCK = { lock: { mode: 'for_no_key_update' }, order: { id: 'ASC' } } as const;
 
 export interface ResourceIds {
   userId?: string;
@@ -34,8 +31,18 @@ export interface BookingLockScope extends LockScope {
   gearLines: BookingGearEntity[];
 }
 
-function lockRenter(manager: EntityManager, userId: string): Promise<UserEntity | null> {
-  return manager.findOne(UserEntity, { where: { id: userId }, ...ROW_LOCK });
+/** The lock mode excludes other lockers, but not the foreign key checks of unrelated inserts. */
+async function lockRows<Row>(
+  manager: EntityManager,
+  entity: new () => Row,
+  ids: readonly string[],
+): Promise<Row[]> {
+  if (ids.length === 0) return [];
+  const { tableName } = manager.dataSource.getMetadata(entity);
+  return manager.query(
+    `SELECT * FROM ${tableName} WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE`,
+    [ids],
+  );
 }
 
 /** Locks the renter, then vehicles, then gear, each in id order, which rules out deadlocks. */
@@ -44,15 +51,9 @@ export async function lockResources(
   clock: Clock,
   { userId, vehicleIds = [], gearItemIds = [] }: ResourceIds,
 ): Promise<LockScope> {
-  const renter = userId ? await lockRenter(manager, userId) : null;
-  const vehicles =
-    vehicleIds.length > 0
-      ? await manager.find(VehicleEntity, { where: { id: In(vehicleIds) }, ...ROW_LOCK })
-      : [];
-  const gearItems =
-    gearItemIds.length > 0
-      ? await manager.find(GearItemEntity, { where: { id: In(gearItemIds) }, ...ROW_LOCK })
-      : [];
+  const [renter = null] = await lockRows(manager, UserEntity, userId ? [userId] : []);
+  const vehicles = await lockRows(manager, VehicleEntity, vehicleIds);
+  const gearItems = await lockRows(manager, GearItemEntity, gearItemIds);
   const now = clock();
   await expireHoldsOnResources(manager, { userId: userId ?? null, vehicleIds, gearItemIds }, now);
   return { manager, now, renter, vehicles, gearItems };
@@ -88,7 +89,7 @@ export function withBookingLocks<Result>(
     if (!owner) throw createNotFoundError('Booking', bookingId);
 
     // A booking's vehicle and gear change only under its renter's lock, so they are read after it.
-    await lockRenter(manager, owner.userId);
+    await lockRows(manager, UserEntity, [owner.userId]);
     const { vehicleId } = await manager.findOneOrFail(BookingEntity, {
       where: { id: bookingId },
       select: { vehicleId: true },

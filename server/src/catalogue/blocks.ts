@@ -2,7 +2,7 @@ import { getBlockedPeriod, getUsagePeriod, hasOverlap, isLiveStatus, toHubDate }
 import type { Block } from '@zoji/core/contract';
 import { MoreThanOrEqual } from 'typeorm';
 
-import { findBookingCandidates } from '../availability/candidates';
+import { findVehicleCandidates } from '../availability/candidates';
 import { assertNoConflictingBookings } from '../bookings/conflicting-bookings';
 import { withLocks } from '../bookings/locking';
 import type { ServerContext } from '../context';
@@ -38,7 +38,7 @@ export async function createBlock(
     if (vehicles.length === 0) throw createNotFoundError('Vehicle', vehicleId);
 
     const blocked = getBlockedPeriod(input);
-    const candidates = await findBookingCandidates(manager, blocked, now, vehicleId);
+    const { bookings: candidates } = await findVehicleCandidates(manager, blocked, now, vehicleId);
     const conflicts = candidates.filter((candidate) => {
       const usage = getUsagePeriod(candidate, now);
       return isLiveStatus(candidate.status) && usage !== null && hasOverlap(usage, blocked);

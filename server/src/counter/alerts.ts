@@ -12,7 +12,7 @@ import {
 import type { LapsingPaper, ThreatenedBooking } from '@zoji/core/contract';
 import { type EntityManager, type FindOptionsWhere, LessThan, MoreThanOrEqual, Not } from 'typeorm';
 
-import { findBookingCandidates } from '../availability/candidates';
+import { findVehicleCandidates } from '../availability/candidates';
 import { PaymentEntity } from '../db/entities/payment';
 import { VehicleEntity } from '../db/entities/vehicle';
 import { MAX_BACKLOG_ROWS } from './day-schedule';
@@ -29,7 +29,7 @@ interface Threat extends Pick<ThreatenedBooking, 'lateRide'> {
 /** Lists the pickups that fall in the service buffer of an overdue or late ride, earliest first. */
 export async function findThreats(manager: EntityManager, now: number): Promise<Threat[]> {
   const range = { start: now, end: now + SERVICE_BUFFER_MS };
-  const candidates = await findBookingCandidates(manager, range, now, null);
+  const { bookings: candidates } = await findVehicleCandidates(manager, range, now, null);
   return candidates
     .filter(
       ({ status, occupiedFrom }) =>

@@ -16,7 +16,7 @@ import {
 } from '@zoji/core/contract';
 import type { EntityManager } from 'typeorm';
 
-import { findBlockCandidates, findBookingCandidates } from '../availability/candidates';
+import { type BookingCandidate, findVehicleCandidates } from '../availability/candidates';
 import type { ServerContext } from '../context';
 
 async function loadRenterNames(
@@ -33,10 +33,10 @@ async function loadRenterNames(
 /** Lists, in order of pickup, the rides that make any part of `range` unavailable. */
 async function findRides(
   manager: EntityManager,
+  candidates: BookingCandidate[],
   range: Period,
   now: number,
 ): Promise<(TimelineRide & { vehicleId: string })[]> {
-  const candidates = await findBookingCandidates(manager, range, now, null);
   const renterNames = await loadRenterNames(
     manager,
     candidates.map(({ id }) => id),
@@ -63,8 +63,9 @@ export async function readTimeline(
   { from, to }: TimelineRange,
 ): Promise<Timeline> {
   const range = getDatesPeriod(from, to);
-  const rides = await findRides(manager, range, clock());
-  const blocks = await findBlockCandidates(manager, range, null);
+  const now = clock();
+  const { bookings, blocks } = await findVehicleCandidates(manager, range, now, null);
+  const rides = await findRides(manager, bookings, range, now);
   const vehicles = await manager.query<Omit<TimelineVehicle, 'rides' | 'blocks'>[]>(
     'SELECT id, model, type, plate, photos, active FROM vehicle ORDER BY sequence',
   );

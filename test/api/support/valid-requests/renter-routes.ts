@@ -33,7 +33,7 @@ export const RENTER_REQUEST_BUILDERS: RequestBuilders = {
   },
   'PATCH /me': async () => ({ client: (await createConfirmedBooking()).renter, body: PROFILE }),
 
-  'GET /vehicles': () => ({ query: { ...DATES, type: 'classic', excludeBookingId: randomUUID() } }),
+  'GET /vehicles': () => ({ query: { ...DATES, type: 'classic' } }),
   'GET /vehicles/:id': async () => ({ id: (await createVehicle()).id }),
   'GET /vehicles/:id/calendar': async () => ({
     id: (await createVehicle()).id,
