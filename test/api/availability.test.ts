@@ -206,7 +206,9 @@ describe('excludeBookingId', () => {
   ])('is honoured or ignored for %s', async (_label, getCaller, expectedPeriodCount) => {
     const { renter, booking } = await createConfirmedBooking();
     const caller = await getCaller(renter);
-    const { body } = await caller.get(`/vehicles/${booking.vehicleId}/availability`).query({ excludeBookingId: booking.id });
+    const { body } = await caller
+      .get(`/vehicles/${booking.vehicleId}/availability`)
+      .query({ excludeBookingId: booking.id });
     expect(body.unavailable).toHaveLength(expectedPeriodCount);
   });
 });

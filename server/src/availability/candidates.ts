@@ -62,6 +62,16 @@ const VEHICLE_CANDIDATES_SQL = `
   SELECT coalesce(json_agg(candidate), '[]') AS bookings, (${BLOCKS_JSON_SQL}) AS blocks
   FROM (${BOOKING_CANDIDATES_SQL}) candidate`;
 
+// OFFSET 0 keeps the lines an index look-up per booking. As a plain join, the planner scans the
+// gear lines of all history once a few hundred bookings match.
+const GEAR_CANDIDATES_SQL = `
+  SELECT coalesce(json_agg(candidate), '[]') AS candidates FROM (
+    SELECT ${CANDIDATE_COLUMNS}, line.* FROM booking, LATERAL (
+      SELECT "gearItemId", qty FROM booking_gear WHERE "bookingId" = booking.id OFFSET 0
+    ) line
+    WHERE ${CANDIDATE_CONDITION} AND "gearItemId" = ANY($4)
+  ) candidate`;
+
 function buildRangeParameters(range: Period, now: number): (Date | null)[] {
   const isAffectedByOverdue = range.start < now + SERVICE_BUFFER_MS;
   return [
@@ -106,11 +116,7 @@ export async function findGearCandidates(
   gearItemIds: readonly string[],
 ): Promise<GearCandidate[]> {
   const [{ candidates }] = await manager.query<[{ candidates: GearCandidate[] }]>(
-    `SELECT coalesce(json_agg(candidate), '[]') AS candidates FROM (
-       SELECT ${CANDIDATE_COLUMNS}, "gearItemId", qty
-       FROM booking JOIN booking_gear ON booking_gear."bookingId" = booking.id
-       WHERE ${CANDIDATE_CONDITION} AND "gearItemId" = ANY($4)
-     ) candidate`,
+    GEAR_CANDIDATES_SQL,
     [...buildRangeParameters(range, now), gearItemIds],
   );
   return candidates;

@@ -11,8 +11,7 @@ function getViewer(user: User | null, { purpose }: { purpose?: 'walk_in' }): Use
 }
 
 export const availabilityHandlers = {
-  'GET /vehicles': (context, { user, query }) =>
-    searchVehicles(context, user, query),
+  'GET /vehicles': (context, { user, query }) => searchVehicles(context, user, query),
   'GET /vehicles/:id': (context, { params }) => readVehicle(context, params.id),
   'GET /vehicles/:id/calendar': (context, { user, params, query }) =>
     readCalendar(context, { ...query, vehicleId: params.id, viewer: getViewer(user, query) }),

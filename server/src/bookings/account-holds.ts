@@ -10,7 +10,10 @@ export interface AccountHolds {
 }
 
 /** The caller holds the account's lock, which has already expired a stale hold. */
-export async function loadAccountHolds({ manager, now }: LockScope, userId: string): Promise<AccountHolds> {
+export async function loadAccountHolds(
+  { manager, now }: LockScope,
+  userId: string,
+): Promise<AccountHolds> {
   const [accountHolds] = await manager.query<[AccountHolds]>(
     `SELECT count(*)::integer AS "recentHoldCount", min("createdAt") AS "oldestRecentHoldAt",
        (SELECT to_json(hold) FROM (

@@ -5,6 +5,7 @@ import { assertNoDateError } from '../availability/date-validation';
 import type { ServerContext } from '../context';
 import { BookingEntity } from '../db/entities/booking';
 import { createRateLimitError } from '../http/api-error';
+import { loadAccountHolds } from './account-holds';
 import { assertExpectedPrice, assertOfAge, getLockedUser, isExpectedPrice } from './booking-guards';
 import { insertBooking } from './insert-booking';
 import { loadBooking } from './load-bookings';
@@ -22,8 +23,13 @@ async function findOrCreateHold(
   const { manager, now } = scope;
   const renter = getLockedUser(scope);
 
-  const { liveHold, recentHoldCount, oldestRecentHoldAt } = await loadAccountHolds(scope, renter.id);
-  if (liveHold && isSameTrip(liveHold, request) && isExpectedPrice(liveHold, request)) { return liveHold.id; }
+  const { liveHold, recentHoldCount, oldestRecentHoldAt } = await loadAccountHolds(
+    scope,
+    renter.id,
+  );
+  if (liveHold && isSameTrip(liveHold, request) && isExpectedPrice(liveHold, request)) {
+    return liveHold.id;
+  }
 
   const range = getRidePeriod(request);
   assertNoDateError(findDateError(range, now));
@@ -31,7 +37,9 @@ async function findOrCreateHold(
   const resources = selectTripResources(scope, request);
   const quote = await quoteAvailableTrip(manager, resources, { range, now, viewer: renter });
   assertExpectedPrice(quote, request);
-  if (oldestRecentHoldAt && recentHoldCount >= maxHoldsPerDay) { throw createRateLimitError('holdsPerDay', oldestRecentHoldAt.getTime() + DAY_MS - now); }
+  if (oldestRecentHoldAt && recentHoldCount >= maxHoldsPerDay) {
+    throw createRateLimitError('holdsPerDay', oldestRecentHoldAt.getTime() + DAY_MS - now);
+  }
 
   if (liveHold) {
     await manager.update(BookingEntity, liveHold.id, {
