@@ -7,6 +7,7 @@ import { StackHeader } from '@/components/common/stack-header';
 import { Text } from '@/components/common/text';
 import { spacing } from '@/constants/spacing';
 import { useTheme } from '@/context/theme-context';
+import { useAndroidBack } from '@/hooks/use-android-back';
 
 import { SavedQuoteCard } from './saved-quote-card';
 import type { SignInFlow } from './use-sign-in-flow';
@@ -34,6 +35,7 @@ export function SignInLayout({
   children,
 }: SignInLayoutProps): ReactNode {
   const { colors } = useTheme();
+  useAndroidBack(onBack);
 
   return (
     <Screen header={<StackHeader onBack={onBack} />} footer={footer}>

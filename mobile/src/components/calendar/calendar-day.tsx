@@ -75,7 +75,11 @@ export function CalendarDay({
           ]}
         />
       )}
-      <View style={[styles.mark, isEndpoint && { backgroundColor: colors.accent }]}>
+      {/* Android drops the corner radius of a flattened view when it gains a background. */}
+      <View
+        collapsable={false}
+        style={[styles.mark, isEndpoint && { backgroundColor: colors.accent }]}
+      >
         {status && status !== 'free' && !isEndpoint && !isOutOfRange && (
           <DayStatusMark status={status} size={MARK_SIZE} />
         )}

@@ -62,7 +62,10 @@ function FieldRow({ row }: { row: ComparisonRow }): ReactNode {
         </Text>
         <Text variant="label">{before}</Text>
       </View>
-      <View style={[styles.cell, isChanged && { backgroundColor: colors.tint }]}>
+      <View
+        collapsable={false}
+        style={[styles.cell, isChanged && { backgroundColor: colors.tint }]}
+      >
         <Row gap="xs">
           {isChanged && <Icon name="arrow-right" size={14} color="accentText" />}
           <Text

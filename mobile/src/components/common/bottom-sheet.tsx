@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import {
   Animated,
-  KeyboardAvoidingView,
   Modal,
   Pressable,
   ScrollView,
@@ -18,6 +17,7 @@ import { useSheetMotion } from '@/hooks/use-sheet-motion';
 
 import { DoubleTapGuard } from './double-tap-guard';
 import { IconButton } from './icon-button';
+import { KeyboardAvoidingContainer } from './keyboard-avoiding-container';
 import { Row } from './row';
 import { SurfaceContext } from './surface';
 import { Text } from './text';
@@ -64,9 +64,8 @@ function SheetPanel({
   const { translateY, backdropOpacity, dragHandlers } = useSheetMotion(onClose);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
+    <KeyboardAvoidingContainer
+      bottomInset={insets.bottom}
       style={[
         styles.container,
         isCentred && styles.centredContainer,
@@ -121,7 +120,7 @@ function SheetPanel({
         </SurfaceContext>
       </Animated.View>
       <DoubleTapGuard />
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingContainer>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/spacing';
@@ -7,6 +7,7 @@ import { useTheme } from '@/context/theme-context';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 
+import { KeyboardAvoidingContainer } from './keyboard-avoiding-container';
 import { SurfaceContext } from './surface';
 
 interface ScreenProps {
@@ -21,8 +22,6 @@ interface ScreenProps {
   padded?: boolean;
   /** Widens the centred column on a laptop, for grids and tables. */
   wide?: boolean;
-  /** Lets a photo extend under the status bar. */
-  underStatusBar?: boolean;
   onRefresh?: () => Promise<unknown>;
   scrollRef?: Ref<ScrollView>;
 }
@@ -34,7 +33,6 @@ export function Screen({
   scroll = true,
   padded = true,
   wide = false,
-  underStatusBar = false,
   onRefresh,
   scrollRef,
 }: ScreenProps): ReactNode {
@@ -47,16 +45,13 @@ export function Screen({
   const contentInset = footer ? 0 : bottomInset;
 
   return (
-    // An edge-to-edge Android window is not resized for the keyboard, so both platforms pad.
-    // The offset lets the keyboard cover the home bar's inset.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
+    <KeyboardAvoidingContainer
+      bottomInset={bottomInset}
       style={[
         styles.fill,
         {
           backgroundColor: colors.ground,
-          paddingTop: underStatusBar ? 0 : insets.top,
+          paddingTop: insets.top,
           paddingLeft: insets.left,
           paddingRight: insets.right,
         },
@@ -93,7 +88,7 @@ export function Screen({
           </View>
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingContainer>
   );
 }
 
