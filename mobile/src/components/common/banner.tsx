@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { tones, type Tone } from '@/constants/colors';
 import { radius, spacing } from '@/constants/spacing';
 import { useTheme } from '@/context/theme-context';
+import { useVoiceOverAlert } from '@/hooks/use-voice-over-alert';
 
 import { Icon, TONE_ICONS, type IconName } from './icon';
 import { Row } from './row';
@@ -34,6 +35,7 @@ export function Banner({
   const { colors } = useTheme();
   const defaultFill = useFillName();
   const surface = tone === 'info' ? defaultFill : tones[tone].background;
+  useVoiceOverAlert(tone === 'bad' ? (title ?? message) : undefined);
 
   return (
     <View

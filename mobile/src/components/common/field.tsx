@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/constants/spacing';
+import { useVoiceOverAlert } from '@/hooks/use-voice-over-alert';
 
 import { Icon } from './icon';
 import { Row } from './row';
@@ -18,6 +19,8 @@ interface FieldProps {
 
 /** The label above a control and the hint or error below it. */
 export function Field({ children, label, hint, error, style }: FieldProps): ReactNode {
+  useVoiceOverAlert(error);
+
   return (
     <View style={[styles.field, style]}>
       {label ? (

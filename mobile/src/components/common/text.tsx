@@ -28,6 +28,8 @@ export function Text({
 
   return (
     <NativeText
+      // Unlike View, Text does not translate `aria-live` for Android.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[font, { color: colors[color], textAlign: align }, style]}
       {...textProps}
