@@ -15,7 +15,7 @@ export interface Session {
   user: User;
 }
 
-/** `expired` is a 401: the renter is expected to sign in again and continue with the same quote. */
+/** `expired` is a 401 or an unreadable session: the renter signs in and keeps the same quote. */
 export type SessionEndReason = 'signed_out' | 'expired' | 'account_changed';
 
 type SessionEndListener = (reason: SessionEndReason) => void | Promise<void>;
@@ -73,8 +73,8 @@ export async function restoreSession(queryClient: QueryClient): Promise<void> {
 export async function startSession(queryClient: QueryClient, session: Session): Promise<void> {
   const previousUser = getSession()?.user;
   if (!previousUser) {
-    // An unreadable session leaves its rows on disk, in case it is readable at the next start.
-    await settleSteps('clear account data', [clearAccountQueries(queryClient)]);
+    // An unreadable session leaves its data on disk, in case it is readable at the next start.
+    await endSession(queryClient, 'expired');
   } else if (previousUser.id !== session.user.id) {
     await endSession(queryClient, 'account_changed');
   }
