@@ -4,6 +4,7 @@ import { useCallback, useRef, useState, type ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { useTranslation } from '@/context/language-context';
+import { useUnloadWarning } from '@/hooks/use-unload-warning';
 
 interface DiscardGuard {
   /** Render anywhere in the screen. */
@@ -12,7 +13,7 @@ interface DiscardGuard {
   allowLeave: () => void;
 }
 
-/** While `isDirty`, asks before the header, a swipe or Android back removes the screen. */
+/** While `isDirty`, asks before the header, a swipe, Android back or a reload removes the screen. */
 export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const { t } = useTranslation();
   // The screen's own `dispatch` sets its key as the action's source. A parent stack does not have
@@ -21,6 +22,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const isLeaveAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
+  useUnloadWarning(isDirty);
   usePreventRemove(isDirty, ({ data }) => {
     if (isLeaveAllowed.current) navigation.dispatch(data.action);
     else setBlockedAction(data.action);
