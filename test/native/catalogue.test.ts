@@ -57,7 +57,7 @@ test('a vehicle is added with a library photo, requested in a compatible format'
 test('a denied camera offers the system settings', async () => {
   renderApp({ url: '/staff/vehicle/new', session: await hub.createStaff() });
   await pressButton('Take photo');
-  expect(await screen.findByText('Open Settings')).toBeOnTheScreen();
+  expect(await screen.findByText('Open settings')).toBeOnTheScreen();
 });
 
 test('a stock edit shows in the gear list', async () => {

@@ -28,6 +28,11 @@ export class ApiError extends Error {
   }
 }
 
+/** An unknown or retired record is `not_found`; a link with a malformed id is `invalid_request`. */
+export function isRecordMissing(error: ApiError | null): boolean {
+  return error?.code === 'not_found' || error?.code === 'invalid_request';
+}
+
 function isErrorBody(data: unknown): data is ErrorBody {
   return typeof data === 'object' && data !== null && 'code' in data && 'message' in data;
 }

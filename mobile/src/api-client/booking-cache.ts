@@ -5,6 +5,7 @@ import type { Booking, RouteReply, User } from '@zoji/core/contract';
 
 import { getSession } from '@/services/session';
 
+import { flattenPages } from './flatten-pages';
 import { invalidateAvailability, STAFF_SCOPE } from './query-scopes';
 
 export type BookingPages = InfiniteData<RouteReply<'GET /bookings/mine'>>;
@@ -31,16 +32,10 @@ export function getDetailMeta(user: User | null): QueryMeta {
   return { persist: user?.role === 'renter' };
 }
 
-export function flattenBookingPages(list: BookingPages | undefined): Booking[] {
-  const bookings = list?.pages.flatMap((page) => page.items) ?? [];
-  // A booking inserted on the device can arrive again in a later page.
-  return [...new Map(bookings.map((booking) => [booking.id, booking])).values()];
-}
-
 export function findListedBooking(queryClient: QueryClient, id?: string): Booking | undefined {
   return queryClient
     .getQueriesData<BookingPages>({ queryKey: bookingKeys.lists })
-    .flatMap(([, list]) => flattenBookingPages(list))
+    .flatMap(([, list]) => flattenPages(list))
     .find((booking) => booking.id === id);
 }
 
@@ -53,7 +48,7 @@ function mapPageItems(
 }
 
 function upsertBooking(list: BookingPages, booking: Booking): BookingPages {
-  const isListed = flattenBookingPages(list).some(({ id }) => id === booking.id);
+  const isListed = flattenPages(list).some(({ id }) => id === booking.id);
   return mapPageItems(list, (items, pageIndex) => {
     if (isListed) return items.map((item) => (item.id === booking.id ? booking : item));
     return pageIndex === 0 ? [booking, ...items] : items;

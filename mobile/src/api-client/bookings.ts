@@ -12,11 +12,11 @@ import { useSessionUser } from '@/services/session';
 import {
   bookingKeys,
   findListedBooking,
-  flattenBookingPages,
   getDetailMeta,
   updateBookingLists,
   updateCachedDetails,
 } from './booking-cache';
+import { flattenPages } from './flatten-pages';
 import { useApi } from './provider';
 import { invalidateAvailability } from './query-scopes';
 
@@ -66,7 +66,7 @@ export function useMyBookings(tab: BookingTab): UseInfiniteQueryResult<Booking[]
     },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: flattenBookingPages,
+    select: flattenPages,
     enabled: user !== null,
     meta: { persist: true },
   });

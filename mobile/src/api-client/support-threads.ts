@@ -5,18 +5,13 @@ import type { RouteReply, SupportThread } from '@zoji/core/contract';
 import { usePollInterval } from '@/hooks/use-poll-interval';
 import { useSessionUser } from '@/services/session';
 
+import { flattenPages } from './flatten-pages';
 import { useApi } from './provider';
 import { supportKeys } from './support-keys';
 
 export const SUMMARY_POLL_MS = 15_000;
 
 type InboxPages = InfiniteData<RouteReply<'GET /staff/threads'>>;
-
-function flattenInbox(inbox: InboxPages | undefined): SupportThread[] {
-  const threads = inbox?.pages.flatMap((page) => page.items) ?? [];
-  // A thread that is read between two page requests appears in both.
-  return [...new Map(threads.map((thread) => [thread.id, thread])).values()];
-}
 
 /** Unread replies for a renter, unread threads for staff, and 0 for a guest. */
 export function useUnreadCount(): number {
@@ -44,7 +39,7 @@ export function useInbox(): UseInfiniteQueryResult<SupportThread[]> {
       api.request('GET /staff/threads', { query: { cursor: pageParam ?? undefined }, signal }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: flattenInbox,
+    select: flattenPages,
     staleTime: 0,
     refetchInterval: usePollInterval(SUMMARY_POLL_MS),
   });
@@ -57,7 +52,9 @@ export function useThread(id: string): UseQueryResult<SupportThread> {
     queryKey: supportKeys.getThread(id),
     queryFn: ({ signal }) => api.request('GET /staff/threads/:id', { params: { id }, signal }),
     initialData: () =>
-      flattenInbox(queryClient.getQueryData(supportKeys.inbox)).find((thread) => thread.id === id),
+      flattenPages(queryClient.getQueryData<InboxPages>(supportKeys.inbox)).find(
+        (thread) => thread.id === id,
+      ),
     staleTime: 0,
     refetchInterval: usePollInterval(SUMMARY_POLL_MS),
   });

@@ -11,7 +11,7 @@ import { showToast } from '@/components/common/toast';
 import { useTranslation } from '@/context/language-context';
 import { useSession } from '@/context/session-context';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useIsOffline } from '@/hooks/use-is-offline';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { openBooking } from '@/utils/booking-navigation';
 
 import { DeletionRefusal } from './deletion-refusal';
@@ -22,7 +22,7 @@ export function DeleteAccountScreen(): ReactNode {
   const getErrorMessage = useErrorMessage();
   const router = useRouter();
   const { signOut } = useSession();
-  const isOffline = useIsOffline();
+  const offlineReason = useOfflineReason();
   const scrollRef = useRef<ScrollView>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -60,7 +60,7 @@ export function DeleteAccountScreen(): ReactNode {
         <Button
           variant="danger"
           title={t('account.deletion.title')}
-          disabledReason={isOffline ? t('common.offline.actionDisabled') : undefined}
+          disabledReason={offlineReason}
           onPress={openSheet}
         />
       }

@@ -16,7 +16,7 @@ import { useTranslation } from '@/context/language-context';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useGoBack } from '@/hooks/use-go-back';
-import { useIsOffline } from '@/hooks/use-is-offline';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 
 import { ProfileFields, useProfileForm } from './profile-fields';
 
@@ -24,7 +24,7 @@ export function ProfileScreen({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const goBack = useGoBack('/account');
-  const isOffline = useIsOffline();
+  const offlineReason = useOfflineReason();
   const { mutate: updateProfile, isPending, error } = useUpdateProfile();
   const form = useProfileForm(user);
   const { isDirty, dirtyFields } = form.formState;
@@ -62,7 +62,7 @@ export function ProfileScreen({ user }: { user: User }): ReactNode {
           <Button
             title={t('common.save')}
             loading={isPending}
-            disabledReason={isOffline ? t('common.offline.actionDisabled') : undefined}
+            disabledReason={offlineReason}
             onPress={submitForm}
           />
         </>

@@ -24,7 +24,7 @@ import { useTranslation } from '@/context/language-context';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useFormat } from '@/hooks/use-format';
-import { useIsOffline } from '@/hooks/use-is-offline';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { useServerNow } from '@/hooks/use-server-now';
 
 import { BlockList } from './block-list';
@@ -47,7 +47,7 @@ export function BlocksScreen({ vehicle, initialDate }: BlocksScreenProps): React
   const { t } = useTranslation();
   const { formatDateRange } = useFormat();
   const getErrorMessage = useErrorMessage();
-  const isOffline = useIsOffline();
+  const offlineReason = useOfflineReason();
   const today = toHubDate(useServerNow(MINUTE_MS));
   const unavailable = useUnavailablePeriods(useVehicleAvailability(vehicle.id).data);
   const creation = useCreateBlock();
@@ -70,7 +70,7 @@ export function BlocksScreen({ vehicle, initialDate }: BlocksScreenProps): React
   });
 
   const selectionNote = selection ? undefined : t('catalogue.blocks.instructions');
-  const disabledReason = isOffline ? t('common.offline.actionDisabled') : selectionNote;
+  const disabledReason = offlineReason ?? selectionNote;
 
   return (
     <Screen

@@ -15,7 +15,7 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useFieldMessage } from '@/hooks/use-field-message';
 import { useGoBack } from '@/hooks/use-go-back';
-import { useIsOffline } from '@/hooks/use-is-offline';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import type { TranslationKey } from '@/locales';
 
 import { ConflictSheet, getConflictingBookings } from './conflict-sheet';
@@ -64,7 +64,7 @@ export function EditorScreen<Values extends FieldValues, Output>({
   const getFieldMessage = useFieldMessage();
   const navigation = useNavigation();
   const goBack = useGoBack(fallbackHref);
-  const isOffline = useIsOffline();
+  const offlineReason = useOfflineReason();
   const { dirtyFields, errors } = useFormState({ control: form.control });
   const hasEdits = Object.keys(dirtyFields).length > 0;
   const { discardSheet, allowLeave } = useDiscardGuard(hasEdits || Boolean(busyReason));
@@ -94,7 +94,7 @@ export function EditorScreen<Values extends FieldValues, Output>({
     }
   });
 
-  const disabledReason = isOffline ? t('common.offline.actionDisabled') : busyReason;
+  const disabledReason = offlineReason ?? busyReason;
   // The footer can cover the line below the focused field, so it repeats a single error in full.
   const [firstError, secondError] = listErrorMessages(errors);
   const errorNote = secondError ? t('catalogue.form.hasErrors') : getFieldMessage(firstError);

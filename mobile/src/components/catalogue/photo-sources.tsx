@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/common/banner';
 import { Button } from '@/components/common/button';
 import { Field } from '@/components/common/field';
 import { Footer } from '@/components/common/footer';
+import { OpenSettingsButton } from '@/components/common/open-settings-button';
 import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 
@@ -39,14 +40,7 @@ export function PhotoSources({ photoCount, uploads, error }: PhotoSourcesProps):
               onPress={uploads.retryUploads}
             />
           )}
-          {failures.some((failure) => failure.isCameraDenied) && (
-            <Button
-              size="small"
-              variant="outline"
-              title={t('catalogue.photos.openSettings')}
-              onPress={() => Linking.openSettings()}
-            />
-          )}
+          {failures.some((failure) => failure.isCameraDenied) && <OpenSettingsButton />}
         </Banner>
       )}
       <Field

@@ -9,7 +9,7 @@ import { Button } from '@/components/common/button';
 import { Footer } from '@/components/common/footer';
 import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
-import { useIsOffline } from '@/hooks/use-is-offline';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 
 import { formatPriceDifference } from './change-text';
 import type { ChangeDraft } from './use-change-draft';
@@ -33,19 +33,20 @@ export function ChangeFooter({
   onReview,
 }: ChangeFooterProps): ReactNode {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
+  const offlineReason = useOfflineReason();
   const preview = error ? undefined : previewQuery.data;
-  const canRetry = !isOffline && RETRYABLE_CODES.some((code) => code === previewQuery.error?.code);
+  const canRetry =
+    !offlineReason && RETRYABLE_CODES.some((code) => code === previewQuery.error?.code);
 
   function getBlockedReason(): string | undefined {
-    if (isOffline) return t('common.offline.actionDisabled');
+    if (offlineReason) return offlineReason;
     if (!draft.ride) return t('changes.chooseReturn');
     return draft.hasChanges ? undefined : t('changes.nothingChanged');
   }
 
   return (
     <View style={styles.footer}>
-      {error && !isOffline ? <Banner tone="bad" message={error} /> : null}
+      {error && !offlineReason ? <Banner tone="bad" message={error} /> : null}
       <Footer
         amount={formatRupees((preview ?? booking).total)}
         caption={
@@ -61,7 +62,7 @@ export function ChangeFooter({
           <Button
             title={t('changes.review')}
             loading={previewQuery.isLoading || previewQuery.isPlaceholderData}
-            disabled={isOffline || !preview}
+            disabled={Boolean(offlineReason) || !preview}
             onPress={onReview}
           />
         )}

@@ -17,7 +17,7 @@ import { RefundSteps } from '@/components/quote/refund-steps';
 import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useAndroidBack } from '@/hooks/use-android-back';
-import { useIsOffline } from '@/hooks/use-is-offline';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 
 import { ChangeComparison } from './change-comparison';
 import { ChangeOutcome } from './change-outcome';
@@ -43,7 +43,7 @@ export function ChangeReview({
   onConfirm,
 }: ChangeReviewProps): ReactNode {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
+  const offlineReason = useOfflineReason();
   const [isAgreed, setIsAgreed] = useState(false);
   const [isLicenceConfirmed, setIsLicenceConfirmed] = useState(false);
   useAndroidBack(onBack);
@@ -57,7 +57,7 @@ export function ChangeReview({
   const hasNewRefundSteps = preview.pickupAt !== booking.pickupAt || preview.refund > 0;
 
   function getBlockedReason(): string | undefined {
-    if (isOffline) return t('common.offline.actionDisabled');
+    if (offlineReason) return offlineReason;
     return isUnconfirmed ? t('changes.tickToConfirm') : undefined;
   }
 
@@ -77,7 +77,7 @@ export function ChangeReview({
             <Button
               title={t('changes.confirm')}
               loading={isSaving}
-              disabled={isOffline || isUnconfirmed}
+              disabled={Boolean(offlineReason) || isUnconfirmed}
               onPress={onConfirm}
             />
           </Footer>

@@ -7,7 +7,7 @@ import { Card } from '@/components/common/card';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { showToast } from '@/components/common/toast';
 import { useTranslation } from '@/context/language-context';
-import { useIsOffline } from '@/hooks/use-is-offline';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 
 import { CallRenterButton } from './call-renter-button';
 import { getRefusalMessage } from './refusal-message';
@@ -20,7 +20,7 @@ interface NoShowSheetProps {
 
 export function NoShowSheet({ booking, onClose }: NoShowSheetProps): ReactNode {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
+  const offlineReason = useOfflineReason();
   const release = useStaffCancel(booking.id);
 
   function handleReleased(): void {
@@ -41,7 +41,7 @@ export function NoShowSheet({ booking, onClose }: NoShowSheetProps): ReactNode {
       cancelTitle={t('counter.cancel.keep')}
       loading={release.isPending}
       error={release.error ? getRefusalMessage(release.error, t) : undefined}
-      disabledReason={isOffline ? t('common.offline.actionDisabled') : undefined}
+      disabledReason={offlineReason}
       onConfirm={() => release.mutate({ reason: 'no_show' }, { onSuccess: handleReleased })}
       onClose={onClose}
     >

@@ -8,7 +8,7 @@ import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { Text } from '@/components/common/text';
 import { showToast } from '@/components/common/toast';
 import { useTranslation } from '@/context/language-context';
-import { useIsOffline } from '@/hooks/use-is-offline';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 
 import { PaymentMethodField } from './payment-method-field';
 import { getRefusalMessage } from './refusal-message';
@@ -20,7 +20,7 @@ interface PayoutSheetProps extends PendingRefund {
 
 export function PayoutSheet({ booking, refund, onClose }: PayoutSheetProps): ReactNode {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
+  const offlineReason = useOfflineReason();
   const payout = useRecordPayout(booking.id, refund.id);
   const [method, setMethod] = useState(refund.method === 'online' ? 'cash' : refund.method);
 
@@ -41,7 +41,7 @@ export function PayoutSheet({ booking, refund, onClose }: PayoutSheetProps): Rea
       confirmTitle={t('counter.refund.payoutConfirm')}
       loading={payout.isPending}
       error={payout.error ? getRefusalMessage(payout.error, t) : undefined}
-      disabledReason={isOffline ? t('common.offline.actionDisabled') : undefined}
+      disabledReason={offlineReason}
       onConfirm={() => payout.mutate(method, { onSuccess: handleRecorded, onError: handleError })}
       onClose={onClose}
     >

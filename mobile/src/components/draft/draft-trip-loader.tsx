@@ -2,6 +2,7 @@ import type { AvailableGearItem } from '@zoji/core/contract';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { isRecordMissing } from '@/api-client/api-error';
 import { useGear } from '@/api-client/gear';
 import { useSettings } from '@/api-client/settings';
 import { useVehicle } from '@/api-client/vehicles';
@@ -10,7 +11,7 @@ import { EmptyState } from '@/components/common/empty-state';
 import { QueryState } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { StackHeader } from '@/components/common/stack-header';
-import { isVehicleMissing, RetiredVehicleState } from '@/components/vehicle/retired-vehicle-state';
+import { RetiredVehicleState } from '@/components/vehicle/retired-vehicle-state';
 import { useTranslation } from '@/context/language-context';
 import { useDraft, type DraftTrip } from '@/services/draft-store';
 
@@ -42,7 +43,7 @@ export function DraftTripLoader({ title, skeleton, children }: DraftTripLoaderPr
   const trip = useLastDraftTrip();
   const queries = [useVehicle(trip?.vehicleId), useGear(), useSettings()] as const;
   const [{ data: vehicle, error: vehicleError }, { data: gearItems }, { data: settings }] = queries;
-  const isRetired = isVehicleMissing(vehicleError);
+  const isRetired = isRecordMissing(vehicleError);
 
   if (trip && vehicle && gearItems && settings && !isRetired) {
     return children({ trip, vehicle, gearItems, settings });

@@ -8,7 +8,7 @@ import { Button } from '@/components/common/button';
 import { Footer } from '@/components/common/footer';
 import { getRefusalMessage } from '@/components/counter/refusal-message';
 import { useTranslation } from '@/context/language-context';
-import { useIsOffline } from '@/hooks/use-is-offline';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import type { PressHandler } from '@/hooks/use-single-press';
 
 interface SubmitFooterProps {
@@ -30,7 +30,7 @@ export function SubmitFooter({
 }: SubmitFooterProps): ReactNode {
   const { t } = useTranslation();
   const { formState } = useFormContext();
-  const reason = useIsOffline() ? t('common.offline.actionDisabled') : disabledReason;
+  const reason = useOfflineReason() ?? disabledReason;
   const hasFieldErrors = Object.keys(formState.errors).length > 0;
 
   return (

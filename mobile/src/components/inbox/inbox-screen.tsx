@@ -1,11 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
 import { useInbox } from '@/api-client/support-threads';
 import { Badge } from '@/components/common/badge';
 import { EmptyState } from '@/components/common/empty-state';
 import { OfflineBanner } from '@/components/common/offline-banner';
-import { QueryState, QueryView } from '@/components/common/query-view';
+import { PagedList } from '@/components/common/paged-list';
+import { QueryView } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { Skeleton } from '@/components/common/skeleton';
 import { TabHeader } from '@/components/common/tab-header';
@@ -33,10 +33,6 @@ export function InboxScreen(): ReactNode {
     />
   );
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
   if (!query.data?.length) {
     return (
       <Screen header={header} onRefresh={query.refetch}>
@@ -55,23 +51,12 @@ export function InboxScreen(): ReactNode {
   return (
     <Screen header={header} scroll={false}>
       <OfflineBanner message={t('common.offline.saved')} />
-      <FlashList
+      <PagedList
+        query={query}
         data={query.data}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ThreadCard thread={item} />}
-        // A thread that moves to the top must come into view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        showsVerticalScrollIndicator={false}
+        skeleton={SKELETON}
         refreshControl={refreshControl}
-        onEndReached={loadNextPage}
-        ListFooterComponent={
-          query.hasNextPage ? (
-            <QueryState
-              query={{ data: undefined, error: query.error, refetch: query.fetchNextPage }}
-              skeleton={SKELETON}
-            />
-          ) : null
-        }
       />
     </Screen>
   );

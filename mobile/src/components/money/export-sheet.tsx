@@ -14,7 +14,7 @@ import { Text } from '@/components/common/text';
 import { useTranslation } from '@/context/language-context';
 import { useFileShare } from '@/hooks/use-file-share';
 import { useFormat } from '@/hooks/use-format';
-import { useIsOffline } from '@/hooks/use-is-offline';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 
 import { getFinancialYearRange, getPeriodRange, type ReportPeriod } from './report-period';
 
@@ -44,7 +44,7 @@ interface ExportSheetProps {
 
 export function ExportSheet({ period, onClose }: ExportSheetProps): ReactNode {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
+  const offlineReason = useOfflineReason();
   const presets = useRangePresets(period.date);
   const [errorMessage, setErrorMessage] = useState<string>();
   // This sheet closes only after the share sheet, which iOS would otherwise dismiss with it.
@@ -74,7 +74,7 @@ export function ExportSheet({ period, onClose }: ExportSheetProps): ReactNode {
           <Button
             title={t('money.export.submit')}
             loading={isDownloading}
-            disabledReason={isOffline ? t('common.offline.actionDisabled') : undefined}
+            disabledReason={offlineReason}
             onPress={submitExport}
           />
         </>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useQueryClient } from '@tanstack/react-query';
 import type { BookingTab } from '@zoji/core';
 import type { Booking } from '@zoji/core/contract';
@@ -8,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { bookingKeys } from '@/api-client/booking-cache';
 import { useMyBookings } from '@/api-client/bookings';
+import { PagedList } from '@/components/common/paged-list';
 import { QueryState } from '@/components/common/query-view';
 import { Skeleton } from '@/components/common/skeleton';
 import { spacing } from '@/constants/spacing';
@@ -39,10 +39,6 @@ export function BookingList({ tab }: { tab: BookingTab }): ReactNode {
   const BookingCard = tab === 'past' ? PastBookingCard : LiveBookingCard;
   const skeleton = <Skeleton height={tab === 'past' ? 112 : 380} radius="card" />;
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
   if (!query.data?.length) {
     return (
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.empty}>
@@ -55,27 +51,16 @@ export function BookingList({ tab }: { tab: BookingTab }): ReactNode {
     );
   }
   return (
-    <FlashList
+    <PagedList
+      query={query}
       data={moveHoldFirst(query.data)}
-      keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <View style={styles.item}>
           <BookingCard booking={item} />
         </View>
       )}
-      // A booking inserted at the top must come into view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      showsVerticalScrollIndicator={false}
+      skeleton={skeleton}
       refreshControl={refreshControl}
-      onEndReached={loadNextPage}
-      ListFooterComponent={
-        query.hasNextPage ? (
-          <QueryState
-            query={{ data: undefined, error: query.error, refetch: query.fetchNextPage }}
-            skeleton={skeleton}
-          />
-        ) : null
-      }
     />
   );
 }

@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { isRecordMissing } from '@/api-client/api-error';
 import { Button } from '@/components/common/button';
 import { EmptyState } from '@/components/common/empty-state';
 import { QueryState } from '@/components/common/query-view';
@@ -37,7 +38,7 @@ function MissingBooking({ query }: { query: ReturnType<typeof usePolledBooking> 
       </EmptyState>
     );
   }
-  if (query.error?.code === 'not_found' || query.error?.code === 'invalid_request') {
+  if (isRecordMissing(query.error)) {
     return (
       <EmptyState
         icon="ticket-outline"

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { Linking, Switch } from 'react-native';
+import { Switch } from 'react-native';
 
 import { Banner } from '@/components/common/banner';
-import { Button } from '@/components/common/button';
 import { Card } from '@/components/common/card';
 import { ListRow } from '@/components/common/list-row';
+import { OpenSettingsButton } from '@/components/common/open-settings-button';
 import { useTranslation } from '@/context/language-context';
 import { useTheme } from '@/context/theme-context';
 import {
@@ -43,12 +43,7 @@ export function ReminderCard(): ReactNode {
       />
       {isDenied && (
         <Banner tone="warn" icon="bell-off-outline" message={t('bookings.reminders.denied')}>
-          <Button
-            variant="outline"
-            size="small"
-            title={t('bookings.reminders.openSettings')}
-            onPress={() => Linking.openSettings()}
-          />
+          <OpenSettingsButton />
         </Banner>
       )}
     </Card>

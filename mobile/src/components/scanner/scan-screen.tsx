@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Linking, Platform } from 'react-native';
 
 import { Banner } from '@/components/common/banner';
 import { Button } from '@/components/common/button';
 import { OfflineBanner } from '@/components/common/offline-banner';
+import { OpenSettingsButton } from '@/components/common/open-settings-button';
 import { Screen } from '@/components/common/screen';
 import { Skeleton } from '@/components/common/skeleton';
 import { StackHeader } from '@/components/common/stack-header';
@@ -23,14 +23,7 @@ function CameraUnavailableBanner(): ReactNode {
       title={t('counter.scan.noCameraTitle')}
       message={t('counter.scan.noCameraMessage')}
     >
-      {Platform.OS !== 'web' && (
-        <Button
-          size="small"
-          variant="outline"
-          title={t('counter.scan.openSettings')}
-          onPress={() => Linking.openSettings()}
-        />
-      )}
+      <OpenSettingsButton />
     </Banner>
   );
 }

@@ -14,7 +14,7 @@ import { Text } from '@/components/common/text';
 import { showToast } from '@/components/common/toast';
 import { getRefusalMessage } from '@/components/counter/refusal-message';
 import { useTranslation } from '@/context/language-context';
-import { useIsOffline } from '@/hooks/use-is-offline';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 
 const cancelFormSchema = z.object({ note: noteSchema.min(1) });
 
@@ -32,7 +32,7 @@ interface HubCancelSheetProps {
 
 export function HubCancelSheet({ booking, visible, onClose }: HubCancelSheetProps): ReactNode {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
+  const offlineReason = useOfflineReason();
   const cancel = useStaffCancel(booking.id);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(cancelFormSchema, { error: getFieldErrorCode }),
@@ -58,7 +58,7 @@ export function HubCancelSheet({ booking, visible, onClose }: HubCancelSheetProp
       cancelTitle={t('counter.cancel.keep')}
       loading={cancel.isPending}
       error={cancel.error ? getRefusalMessage(cancel.error, t) : undefined}
-      disabledReason={isOffline ? t('common.offline.actionDisabled') : undefined}
+      disabledReason={offlineReason}
       onConfirm={handleSubmit(({ note }) =>
         cancel.mutate({ reason: 'hub', note }, { onSuccess: handleCancelled }),
       )}

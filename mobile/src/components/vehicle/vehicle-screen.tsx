@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { isRecordMissing } from '@/api-client/api-error';
 import { useVehicle } from '@/api-client/vehicles';
 import { QueryState } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { Skeleton } from '@/components/common/skeleton';
 import { StackHeader } from '@/components/common/stack-header';
 
-import { isVehicleMissing, RetiredVehicleState } from './retired-vehicle-state';
+import { RetiredVehicleState } from './retired-vehicle-state';
 import { VehicleDetail } from './vehicle-detail';
 import { PHOTO_ASPECT_RATIO } from './vehicle-photo';
 
@@ -23,7 +24,7 @@ function VehicleSkeleton(): ReactNode {
 
 export function VehicleScreen({ vehicleId }: { vehicleId: string }): ReactNode {
   const vehicleQuery = useVehicle(vehicleId);
-  const isRetired = isVehicleMissing(vehicleQuery.error);
+  const isRetired = isRecordMissing(vehicleQuery.error);
 
   if (vehicleQuery.data && !isRetired) {
     return <VehicleDetail vehicle={vehicleQuery.data} refetchVehicle={vehicleQuery.refetch} />;

@@ -20,7 +20,7 @@ import { RefundSteps } from '@/components/quote/refund-steps';
 import { VehicleRow } from '@/components/vehicle/vehicle-row';
 import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
-import { useIsOffline } from '@/hooks/use-is-offline';
+import { useOfflineReason } from '@/hooks/use-offline-reason';
 import { getServerNow } from '@/hooks/use-server-now';
 
 import { RenterFields } from './renter-fields';
@@ -38,7 +38,7 @@ interface RenterStepProps {
 export function RenterStep({ header, trip, vehicle, form, onBooked }: RenterStepProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const isOffline = useIsOffline();
+  const offlineReason = useOfflineReason();
   const quoteQuery = useWalkInQuote(trip);
   const bookMutation = useBookWalkIn();
   const quote = quoteQuery.data;
@@ -65,11 +65,13 @@ export function RenterStep({ header, trip, vehicle, form, onBooked }: RenterStep
       header={header}
       footer={
         <View style={styles.footer}>
-          {error && !isOffline && <Banner tone="bad" message={getStaffErrorMessage(error, t)} />}
+          {error && !offlineReason && (
+            <Banner tone="bad" message={getStaffErrorMessage(error, t)} />
+          )}
           <Footer
             amount={quote && formatRupees(quote.advance)}
             caption={t('walkIn.advanceCaption')}
-            note={isOffline ? t('common.offline.actionDisabled') : undefined}
+            note={offlineReason}
           >
             {quoteQuery.error ? (
               <Button
@@ -81,7 +83,7 @@ export function RenterStep({ header, trip, vehicle, form, onBooked }: RenterStep
               <Button
                 title={t('walkIn.confirm')}
                 loading={quoteQuery.isFetching || bookMutation.isPending}
-                disabled={isOffline || !quote}
+                disabled={Boolean(offlineReason) || !quote}
                 onPress={() => form.handleSubmit(submitBooking)()}
               />
             )}

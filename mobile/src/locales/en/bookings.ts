@@ -161,7 +161,6 @@ export const bookings = {
     title: 'Remind me',
     description: 'Before free cancellation ends, before pickup and before return',
     denied: 'Notifications are turned off for Zoji.',
-    openSettings: 'Open settings',
     channel: 'Booking reminders',
     free_cancellation: {
       title: 'Free cancellation ends tomorrow',

@@ -125,7 +125,6 @@ export const catalogue = {
     cameraDenied:
       'Zoji isn’t allowed to use the camera. Allow it in Settings, or add a saved photo.',
     cameraFailed: 'The camera gave no photo. Try again, or add a saved photo.',
-    openSettings: 'Open Settings',
   },
   blocks: {
     title: 'Service blocks',

@@ -19,6 +19,7 @@ export const common = {
   optional: 'Optional',
   remove: 'Remove',
   retry: 'Retry',
+  openSettings: 'Open settings',
   save: 'Save',
   share: 'Share',
   signIn: 'Sign in',

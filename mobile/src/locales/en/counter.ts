@@ -68,7 +68,6 @@ export const counter = {
     noCameraTitle: 'The camera isn’t available',
     noCameraMessage:
       'Type the code under the QR. To scan, allow the camera in this device’s settings.',
-    openSettings: 'Open settings',
     codeLabel: 'Booking code',
     find: 'Find booking',
     invalidCode: 'A code has 8 letters and digits, and never 0, 1, I, L or O',

@@ -154,7 +154,6 @@ export const bookings: typeof english = {
     title: 'मुझे याद दिलाएँ',
     description: 'मुफ़्त रद्दीकरण खत्म होने, पिकअप और वापसी से पहले',
     denied: 'Zoji के लिए नोटिफ़िकेशन बंद हैं।',
-    openSettings: 'सेटिंग खोलें',
     channel: 'बुकिंग रिमाइंडर',
     free_cancellation: {
       title: 'मुफ़्त रद्दीकरण कल खत्म होगा',

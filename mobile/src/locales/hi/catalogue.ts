@@ -116,7 +116,6 @@ export const catalogue: typeof english = {
     unreadable: 'यह फ़ाइल फ़ोटो के रूप में नहीं खुली। JPEG, PNG या WebP चुनें।',
     cameraDenied: 'Zoji को कैमरे की अनुमति नहीं है। सेटिंग में अनुमति दें, या सेव की हुई फ़ोटो जोड़ें।',
     cameraFailed: 'कैमरे से फ़ोटो नहीं मिली। फिर कोशिश करें, या सेव की हुई फ़ोटो जोड़ें।',
-    openSettings: 'सेटिंग खोलें',
   },
   blocks: {
     title: 'सर्विस ब्लॉक',

@@ -21,6 +21,7 @@ export const common: typeof english = {
   optional: 'वैकल्पिक',
   remove: 'हटाएँ',
   retry: 'फिर कोशिश करें',
+  openSettings: 'सेटिंग खोलें',
   save: 'सेव करें',
   share: 'शेयर करें',
   signIn: 'साइन इन करें',

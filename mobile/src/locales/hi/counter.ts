@@ -65,7 +65,6 @@ export const counter: typeof english = {
     torchOff: 'टॉर्च बंद करें',
     noCameraTitle: 'कैमरा उपलब्ध नहीं है',
     noCameraMessage: 'QR के नीचे लिखा कोड डालें। स्कैन करने के लिए डिवाइस की सेटिंग में कैमरे की अनुमति दें।',
-    openSettings: 'सेटिंग खोलें',
     codeLabel: 'बुकिंग कोड',
     find: 'बुकिंग खोजें',
     invalidCode: 'कोड में 8 अक्षर और अंक होते हैं; 0, 1, I, L और O कभी नहीं',
