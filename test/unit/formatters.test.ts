@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@zoji/core';
 import { expect, test } from 'vitest';
 
+import { formatCountdown } from '../../mobile/src/utils/format-duration';
 import { createFormatters } from '../../mobile/src/utils/formatters';
 
 const english = createFormatters('en');
@@ -51,5 +52,5 @@ test.each([
   [1, '0:01'],
   [-5000, '0:00'],
 ])('a countdown with %i ms left reads "%s"', (remainingMs, expected) => {
-  expect(english.formatCountdown(remainingMs)).toBe(expected);
+  expect(formatCountdown(remainingMs)).toBe(expected);
 });

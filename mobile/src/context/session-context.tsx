@@ -10,7 +10,6 @@ import {
   endSession,
   restoreSession,
   startSession,
-  updateSessionUser,
   useSessionUser,
   type Session,
 } from '@/services/session';
@@ -19,7 +18,6 @@ interface SessionContextValue {
   /** Null for a guest. */
   user: User | null;
   signIn: (session: Session) => Promise<void>;
-  updateUser: (user: User) => Promise<void>;
   /** Pass `isTokenRevoked` when the server has already ended the session, as on account deletion. */
   signOut: (options?: { isTokenRevoked?: boolean }) => Promise<void>;
 }
@@ -44,7 +42,6 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
     () => ({
       user,
       signIn: (session) => startSession(queryClient, session),
-      updateUser: updateSessionUser,
       signOut: ({ isTokenRevoked } = {}) => {
         // Sign-out never waits for the network. Offline, the token's only copy is still deleted.
         if (!isTokenRevoked) api.request('POST /auth/sign-out').catch(() => undefined);

@@ -5,7 +5,7 @@ import { hi } from 'date-fns/locale/hi';
 
 import { createTranslator, type Language } from '../locales';
 
-import { formatCountdown, formatDuration } from './format-duration';
+import { formatDuration } from './format-duration';
 
 /** Epoch milliseconds, an ISO instant, a hub date (YYYY-MM-DD) or a hub month (YYYY-MM). */
 export type DateValue = number | string;
@@ -36,8 +36,6 @@ export interface Formatters {
   formatDateTimeRange: (from: DateValue, to: DateValue) => string;
   /** "14 hours" */
   formatDuration: (durationMs: number) => string;
-  /** "14:05" */
-  formatCountdown: (remainingMs: number) => string;
   /** Any date-fns pattern. */
   formatPattern: (value: DateValue, pattern: string) => string;
 }
@@ -91,7 +89,6 @@ export function createFormatters(language: Language): Formatters {
     formatDateRange,
     formatDateTimeRange: (from, to) => `${formatShortDateTime(from)} – ${formatShortDateTime(to)}`,
     formatDuration: (durationMs) => formatDuration(durationMs, t),
-    formatCountdown,
     formatPattern,
   };
 }

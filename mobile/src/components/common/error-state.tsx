@@ -25,8 +25,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
         title={t('common.offline.title')}
         message={t('common.offline.message')}
       >
-        {/* An offline refetch stays pending, so the button does not wait for it. */}
-        <Button title={t('common.retry')} variant="outline" onPress={() => void onRetry()} />
+        <Button title={t('common.retry')} variant="outline" onPress={onRetry} />
       </EmptyState>
     );
   }

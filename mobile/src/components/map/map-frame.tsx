@@ -26,7 +26,6 @@ export function MapFrame({ fragment, title, isInteractive }: MapFrameProps): Rea
   const page = useQuery({
     queryKey: ['map-page'],
     queryFn: loadPageUri,
-    networkMode: 'always',
     staleTime: Infinity,
     retry: false,
   });

@@ -20,7 +20,7 @@ const REFUSAL_CODES: readonly ApiErrorCode[] = [
 ];
 
 /** A refusal is about the trip itself, unlike an error after which the same request may succeed. */
-export function isRefusal(error: unknown): error is ApiError {
+function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && REFUSAL_CODES.includes(error.code);
 }
 
