@@ -4,15 +4,11 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/common/icon-button';
 import { useTranslation } from '@/context/language-context';
-import { useSinglePress } from '@/hooks/use-single-press';
 
 /** Opens the renter's thread with `booking` attached. */
 export function MessageRenterButton({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const { handlePress } = useSinglePress(() =>
-    router.push(`/staff/thread/${booking.userId}?bookingId=${booking.id}`),
-  );
   if (!booking.renter) return null;
 
   return (
@@ -20,7 +16,7 @@ export function MessageRenterButton({ booking }: { booking: Booking }): ReactNod
       icon="chat-outline"
       variant="outline"
       label={t('support.inbox.messageRenter', { name: booking.renter.name })}
-      onPress={handlePress}
+      onPress={() => router.navigate(`/staff/thread/${booking.userId}?bookingId=${booking.id}`)}
     />
   );
 }
