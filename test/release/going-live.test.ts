@@ -26,10 +26,16 @@ const test = baseTest.extend<object, WorkerFixtures>({
   // Playwright requires a destructuring pattern as a fixture's first parameter.
   // eslint-disable-next-line no-empty-pattern
   deployment: [({}, use) => withDeployment(use), { scope: 'worker', timeout: BUILD_TIMEOUT_MS }],
-  staffApi: [async ({ deployment }, use) => use(await signInAsStaff(deployment)), { scope: 'worker' }],
+  staffApi: [
+    async ({ deployment }, use) => use(await signInAsStaff(deployment)),
+    { scope: 'worker' },
+  ],
   vehicle: [async ({ staffApi }, use) => use(await addVehicle(staffApi)), { scope: 'worker' }],
   baseURL: ({ deployment }, use) => use(deployment.url),
 });
+
+// Otherwise each test after a failure would start a new worker and build again.
+test.describe.configure({ mode: 'serial' });
 
 async function signInAsStaff({ url, vendor }: Deployment) {
   const guestApi = createApiClient({ baseUrl: url, getToken: () => undefined });
@@ -72,6 +78,8 @@ test("a renter books, pays and is refunded through the operator's adapters", asy
 }) => {
   const { url, vendor } = deployment;
   const guard = createPageGuard(context, url);
+  // A first sign-in is answered with profile_required.
+  guard.allowHttpStatus(400);
   const flow = createBookingFlow(page);
   const today = toHubDate(Date.now());
 
