@@ -41,9 +41,14 @@ export function StaffVehicleCard({ vehicle, today }: StaffVehicleCardProps): Rea
           <Text variant="caption" color="textSoft">
             {vehicle.plate}
           </Text>
-          <Text variant="caption" weight="medium">
-            {`${formatRupees(vehicle.dayRate)}${t('common.perDay')} · ${formatRupees(vehicle.weekRate)}${t('common.perWeek')}`}
-          </Text>
+          <View style={styles.rates}>
+            <Text variant="caption" weight="medium">
+              {formatRupees(vehicle.dayRate) + t('common.perDay')}
+            </Text>
+            <Text variant="caption" weight="medium">
+              {formatRupees(vehicle.weekRate) + t('common.perWeek')}
+            </Text>
+          </View>
         </View>
         <Icon name="chevron-right" color="textSoft" />
       </Row>
@@ -101,5 +106,6 @@ const styles = StyleSheet.create({
   photo: { width: '33%', maxWidth: 128, borderRadius: radius.lg },
   faded: { opacity: 0.45 },
   texts: { flex: 1 },
+  rates: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   stock: { maxWidth: '40%' },
 });

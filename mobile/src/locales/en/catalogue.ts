@@ -11,7 +11,7 @@ export const catalogue = {
   form: {
     invalidNumber: 'Enter a number',
     invalidInteger: 'Enter a whole number',
-    hasErrors: 'Check the fields marked above.',
+    hasErrors: 'Check the marked fields.',
     added: '%{name} added',
     saved: 'Changes saved',
   },

@@ -9,7 +9,7 @@ export const catalogue: typeof english = {
   form: {
     invalidNumber: 'कोई संख्या लिखें',
     invalidInteger: 'पूरी संख्या लिखें',
-    hasErrors: 'ऊपर चिह्नित जानकारी जाँचें।',
+    hasErrors: 'चिह्नित जानकारी जाँचें।',
     added: '%{name} को जोड़ दिया गया',
     saved: 'बदलाव सेव हो गए',
   },
