@@ -30,7 +30,9 @@ async function fillFields(values: Record<string, string>) {
 }
 
 test('a vehicle is added with a library photo, requested in a compatible format', async () => {
-  renderApp({ url: '/staff/vehicle/new', session: await hub.createStaff() });
+  await hub.createVehicle();
+  renderApp({ url: '/catalogue', session: await hub.createStaff() });
+  await pressButton('Add vehicle');
   await pressButton('Add photos');
   await screen.findByText('Cover photo');
   await fillFields({
@@ -41,7 +43,7 @@ test('a vehicle is added with a library photo, requested in a compatible format'
     'Refundable deposit': '5000.00',
   });
   await pressButton('Add vehicle');
-  await screen.findByLabelText('Search by model or plate');
+  await screen.findByText('Guerrilla 450 added');
 
   const { items } = await hub.guestApi.request('GET /vehicles');
   expect(items.at(-1)).toMatchObject({
@@ -61,10 +63,10 @@ test('a denied camera offers the system settings', async () => {
 });
 
 test('a stock edit shows in the gear list', async () => {
-  renderApp({
-    url: `/staff/gear/${(await hub.createGear()).id}`,
-    session: await hub.createStaff(),
-  });
+  const { name } = await hub.createGear();
+  renderApp({ url: '/catalogue?tab=gear', session: await hub.createStaff() });
+  await fillFields({ 'Search by name': name });
+  fireEvent.press(await screen.findByText(name));
   await fillFields({ Stock: '77' });
   await pressButton('Save');
   expect(await screen.findAllByText('77 in stock')).not.toHaveLength(0);
