@@ -52,6 +52,10 @@ function spawnExpo(port: number, apiUrl: string, lanAddress: string | undefined)
   const expoArguments = ['start', hostOption, '--port', String(port)];
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     env: {
+      // Expo then needs no account, no internet connection and no desktop.
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
       ...process.env,
       EXPO_PUBLIC_API_URL: apiUrl,
       REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
