@@ -7,6 +7,8 @@ import { migrations } from './migrations';
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
 const LOCK_TIMEOUT_MS = 10_000;
+/** With PostgreSQL's defaults, which assume spinning disks, a month's report scans all history. */
+const PLANNER_OPTIONS = '-c random_page_cost=1.1 -c jit=off';
 
 // pg would parse `date` columns as midnight in the process time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
@@ -23,6 +25,6 @@ export function createDataSource(databaseUrl: string): DataSource {
     // Selects gen_random_uuid(), which PostgreSQL 13 and later have without an extension.
     uuidExtension: 'pgcrypto',
     installExtensions: false,
-    extra: { lock_timeout: LOCK_TIMEOUT_MS },
+    extra: { lock_timeout: LOCK_TIMEOUT_MS, options: PLANNER_OPTIONS },
   });
 }
