@@ -1,5 +1,5 @@
 import { migrations } from '@zoji/server/db/migrations/index';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { withClient } from '../../dev/server/prepare-database';
 import { runMaintenanceQuery } from '../support/database';
@@ -79,6 +79,12 @@ test('SIGTERM refuses new connections and finishes the request in flight', async
 
   expect((await cancellation).payments).toMatchObject([{ status: 'paid' }, { status: 'refunded' }]);
   expect(await waitForExit()).toMatchObject({ exitCode: 0 });
+});
+
+test('a connection error right after checkout is not an uncaught exception', async () => {
+  const [connection, release] = await server.context.dataSource.driver.obtainMasterConnection();
+  onTestFinished(() => release());
+  expect(() => connection.emit('error', new Error('terminating connection'))).not.toThrow();
 });
 
 test('/health answers 503 during a database outage and 200 after it', async () => {

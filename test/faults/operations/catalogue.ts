@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
 import { toHubDate } from '@zoji/core';
 
@@ -9,7 +9,8 @@ import { drawTrip, type Outcome, toOutcome } from './requests';
 export async function addBlock(run: RunState): Promise<Outcome> {
   const { vehicleId, pickupAt } = drawTrip(run);
   const date = toHubDate(Date.parse(pickupAt));
-  const block = { vehicleId, from: date, to: date, reason: 'Service' };
+  // The reason is unique because the server answers an identical request with the existing block.
+  const block = { vehicleId, from: date, to: date, reason: `Service ${randomUUID()}` };
   const { ok, body } = await run.cluster.request('POST /staff/blocks', run.staffToken, block);
   if (ok) run.blockIds.push(body.id);
   return toOutcome(ok);
