@@ -40,13 +40,7 @@ export function createAppConfig(mobileDirectory: string): ExpoConfig {
     },
     web: { output: 'single', favicon: `${imageDirectory}/favicon.png` },
     plugins: [
-      [
-        'expo-router',
-        {
-          asyncRoutes: { web: true, default: false },
-          sitemap: false,
-        },
-      ],
+      ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
         {

@@ -2,12 +2,11 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { AppProviders, type AppOptions } from './app-providers';
-import { routeContext } from './route-context';
+import { AppRouter } from './routes/app-router';
 
 export function startApp(options: AppOptions): void {
   // RootNavigator hides the splash screen once preferences, fonts and the session are loaded.
@@ -16,7 +15,7 @@ export function startApp(options: AppOptions): void {
   function App(): ReactNode {
     return (
       <AppProviders {...options}>
-        <ExpoRoot context={routeContext} />
+        <AppRouter />
       </AppProviders>
     );
   }
