@@ -23,15 +23,16 @@ export function AppProviders({
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ThemeProvider>
-        <LanguageProvider>
-          <ApiProvider>
-            <SessionProvider>
+        <ApiProvider>
+          <SessionProvider>
+            {/* Inside the providers that fetch, so that the catalogue loads while the fonts do. */}
+            <LanguageProvider>
               <PaymentGatewayContext value={paymentGateway}>{children}</PaymentGatewayContext>
               {Overlay && <Overlay />}
-            </SessionProvider>
-          </ApiProvider>
-          <ToastHost />
-        </LanguageProvider>
+              <ToastHost />
+            </LanguageProvider>
+          </SessionProvider>
+        </ApiProvider>
       </ThemeProvider>
     </SafeAreaProvider>
   );

@@ -1,5 +1,6 @@
 import { addHubDays, HUB_UTC_OFFSET, toHubDate, toHubMonth, toInstant } from '@zoji/core';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { hi } from 'date-fns/locale/hi';
 
@@ -52,8 +53,9 @@ export function createFormatters(language: Language): Formatters {
   const t = createTranslator(language);
   const locale = DATE_LOCALES[language];
 
+  // date-fns-tz's formatInTimeZone does the same, but bundles the whole of date-fns.
   const formatPattern = (value: DateValue, pattern: string): string =>
-    formatInTimeZone(parseDateValue(value), HUB_UTC_OFFSET, pattern, { locale });
+    format(toZonedTime(parseDateValue(value), HUB_UTC_OFFSET), pattern, { locale });
   const formatShortDate = (value: DateValue): string => formatPattern(value, 'd MMM');
   const formatDate = (value: DateValue): string => formatPattern(value, 'EEE d MMM');
   const formatShortDateTime = (value: DateValue): string => formatPattern(value, 'd MMM HH:mm');
