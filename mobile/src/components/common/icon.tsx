@@ -1,11 +1,16 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactNode } from 'react';
+import glyphMap from '@assets/fonts/icons.json';
+import iconFont from '@assets/fonts/icons.ttf';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName, Tone } from '@/constants/colors';
 import { useTheme } from '@/context/theme-context';
 
-export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+/** A subset of MaterialCommunityIcons. After using a new name, run `npm run build:icon-font`. */
+export type IconName = keyof typeof glyphMap;
+
+const Glyph = createIconSet(glyphMap, 'icons', iconFont);
 
 export const TONE_ICONS: Record<Tone, IconName> = {
   info: 'information-outline',
@@ -26,12 +31,7 @@ export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode 
 
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialCommunityIcons
-        name={name}
-        size={size}
-        color={colors[color]}
-        style={{ lineHeight: size }}
-      />
+      <Glyph name={name} size={size} color={colors[color]} style={{ lineHeight: size }} />
     </View>
   );
 }
