@@ -1,6 +1,6 @@
 import { BRAND_COLORS } from '@zoji/core';
 import type { VehicleType } from '@zoji/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
@@ -43,7 +43,10 @@ const HILLS_PATH = 'M0 118Q70 112 150 138Q240 110 320 120V200H0Z';
 const ROAD_PATH = 'M0 166Q160 158 320 166V200H0Z';
 
 /** Fills its parent, cropping like a photo with `contentFit="cover"`. */
-export function VehiclePlaceholder({ type, isDark }: VehiclePlaceholderProps): ReactElement {
+export const VehiclePlaceholder = memo(function VehiclePlaceholder({
+  type,
+  isDark,
+}: VehiclePlaceholderProps): ReactElement {
   const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
   const { wheelbase, wheelRadius, bodyPath, tubesPath, accentPath, detailPath } =
     VEHICLE_SILHOUETTES[type];
@@ -87,4 +90,4 @@ export function VehiclePlaceholder({ type, isDark }: VehiclePlaceholderProps): R
       </G>
     </Svg>
   );
-}
+});

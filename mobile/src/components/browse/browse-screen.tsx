@@ -1,8 +1,8 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { calculatePrice, countRentalDays, type Price } from '@zoji/core';
+import { calculatePrice, countRentalDays, type Period, type Price } from '@zoji/core';
 import type { Vehicle } from '@zoji/core/contract';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { memo, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useSettings } from '@/api-client/settings';
@@ -23,10 +23,9 @@ import { VehicleCard } from './vehicle-card';
 const MIN_COLUMN_WIDTH = 350;
 const CELL_PADDING = spacing.md / 2;
 
-export function BrowseScreen(): ReactNode {
+const VehicleBrowser = memo(function VehicleBrowser({ ride }: { ride: Period | null }): ReactNode {
   const { t } = useTranslation();
   const [type, setType] = useState<TypeFilter>('all');
-  const ride = useDraftRide();
   const search = useVehicleSearch(ride);
   const { data: settings, refetch: refetchSettings } = useSettings();
   const refreshControl = useRefreshControl(() =>
@@ -88,6 +87,16 @@ export function BrowseScreen(): ReactNode {
       />
     </Screen>
   );
+});
+
+/** Stays mounted under Vehicle detail, where a date tap must not render or search this list again. */
+export function BrowseScreen(): ReactNode {
+  const isFocused = useIsFocused();
+  const draftRide = useDraftRide();
+  const [searchedRide, setSearchedRide] = useState(draftRide);
+  if (isFocused && draftRide !== searchedRide) setSearchedRide(draftRide);
+
+  return <VehicleBrowser ride={searchedRide} />;
 }
 
 const styles = StyleSheet.create({

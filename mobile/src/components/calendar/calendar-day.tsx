@@ -1,5 +1,5 @@
 import type { DayStatus } from '@zoji/core';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/text';
@@ -25,13 +25,14 @@ interface CalendarDayProps {
   date: string;
   /** Undefined when availability is unknown. */
   status: DayStatus | undefined;
+  /** Null unless the range contains `date`, so that other days do not render when it changes. */
   range: DateRange | null;
   isToday: boolean;
   isEnabled: boolean;
   onPress: (date: string) => void;
 }
 
-export function CalendarDay({
+export const CalendarDay = memo(function CalendarDay({
   date,
   status,
   range,
@@ -47,7 +48,7 @@ export function CalendarDay({
   const isFirst = date === range?.from;
   const isLast = date === (range?.to ?? range?.from);
   const isEndpoint = isFirst || isLast;
-  const isSelected = range !== null && date >= range.from && date <= (range.to ?? range.from);
+  const isSelected = range !== null;
   const isTaken = status === 'booked' || status === 'blocked';
   const isOutOfRange = !isEnabled && !isTaken;
   const statusKey = isOutOfRange ? 'unavailable' : status;
@@ -97,7 +98,7 @@ export function CalendarDay({
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: {

@@ -1,5 +1,5 @@
 import { addHubDays, addHubMonths, DAYS_PER_WEEK } from '@zoji/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/icon-button';
@@ -22,7 +22,7 @@ interface CalendarHeaderProps {
   onChange: (month: string) => void;
 }
 
-export function CalendarHeader({
+export const CalendarHeader = memo(function CalendarHeader({
   month,
   minMonth,
   maxMonth,
@@ -66,7 +66,7 @@ export function CalendarHeader({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: { flex: 1 },

@@ -1,5 +1,5 @@
 import { DAY_STATUSES } from '@zoji/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Row } from '@/components/common/row';
 import { Text } from '@/components/common/text';
@@ -7,7 +7,7 @@ import { useTranslation } from '@/context/language-context';
 
 import { DayStatusMark } from './day-status-mark';
 
-export function CalendarLegend(): ReactNode {
+export const CalendarLegend = memo(function CalendarLegend(): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -22,4 +22,4 @@ export function CalendarLegend(): ReactNode {
       ))}
     </Row>
   );
-}
+});

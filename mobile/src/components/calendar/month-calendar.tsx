@@ -2,6 +2,7 @@ import { getDayStatus, type UnavailablePeriod } from '@zoji/core';
 import { createContext, useContext, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
+import useLatestCallback from 'use-latest-callback';
 
 import { Card } from '@/components/common/card';
 import { Text } from '@/components/common/text';
@@ -38,6 +39,10 @@ function clampMonth(month: string, minMonth: string, maxMonth: string): string {
   return month > maxMonth ? maxMonth : month;
 }
 
+function containsDate({ from, to }: DateRange, date: string): boolean {
+  return date >= from && date <= (to ?? from);
+}
+
 interface MonthCalendarProps {
   range: DateRange | null;
   onDayPress: (date: string) => void;
@@ -72,25 +77,25 @@ export function MonthCalendar({
   const maxMonth = getMonth(maxDate);
   const month = clampMonth(page.month ?? minMonth, minMonth, maxMonth);
 
+  const selectDay = useLatestCallback(onDayPress);
+  const showMonth = useLatestCallback((nextMonth: string) =>
+    setPage({ from: range?.from, month: nextMonth }),
+  );
+
   const renderDay = (date: string): ReactNode => (
     <CalendarDay
       date={date}
       status={unavailable && date >= today ? getDayStatus(date, unavailable) : undefined}
-      range={range}
+      range={range && containsDate(range, date) ? range : null}
       isToday={date === today}
       isEnabled={date >= minDate && date <= maxDate && isDayEnabled(date)}
-      onPress={onDayPress}
+      onPress={selectDay}
     />
   );
 
   return (
     <Card style={styles.card}>
-      <CalendarHeader
-        month={month}
-        minMonth={minMonth}
-        maxMonth={maxMonth}
-        onChange={(nextMonth) => setPage({ from: range?.from, month: nextMonth })}
-      />
+      <CalendarHeader month={month} minMonth={minMonth} maxMonth={maxMonth} onChange={showMonth} />
       <DayRendererContext value={renderDay}>
         <Calendar
           key={month}

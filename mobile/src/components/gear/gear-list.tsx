@@ -3,6 +3,7 @@ import { GEAR_GROUPS, type GearGroup } from '@zoji/core';
 import type { AvailableGearItem } from '@zoji/core/contract';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { EmptyState } from '@/components/common/empty-state';
 import { SectionTitle } from '@/components/common/section-title';
@@ -56,6 +57,9 @@ export function GearList({
   const { colors } = useTheme();
   const refreshControl = useRefreshControl(onRefresh);
   const entries = useMemo(() => buildEntries(items), [items]);
+  const setQuantity = useLatestCallback((gearItemId: string, qty: number) =>
+    onChange(replaceQuantity(value, gearItemId, qty)),
+  );
 
   function renderEntry(entry: GearListEntry): ReactElement {
     if (entry.kind === 'group') {
@@ -76,7 +80,7 @@ export function GearList({
             qty={getQuantity(value, item.id)}
             days={days}
             isStockChecked={isStockChecked}
-            onChange={(qty) => onChange(replaceQuantity(value, item.id, qty))}
+            onChange={setQuantity}
           />
         </SurfaceContext>
       </View>

@@ -2,6 +2,7 @@ import { GEAR_GROUPS, type GearSelection } from '@zoji/core';
 import type { AvailableGearItem } from '@zoji/core/contract';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Card } from '@/components/common/card';
 import { SectionTitle } from '@/components/common/section-title';
@@ -21,6 +22,9 @@ export interface GearPickerProps {
 /** The gear catalogue as plain views, for use inside a form or sheet that already scrolls. */
 export function GearPicker({ items, value, onChange, days }: GearPickerProps): ReactNode {
   const { t } = useTranslation();
+  const setQuantity = useLatestCallback((gearItemId: string, qty: number) =>
+    onChange(replaceQuantity(value, gearItemId, qty)),
+  );
 
   return GEAR_GROUPS.map((group) => {
     const groupItems = items.filter((item) => item.group === group);
@@ -36,7 +40,7 @@ export function GearPicker({ items, value, onChange, days }: GearPickerProps): R
               item={item}
               qty={getQuantity(value, item.id)}
               days={days}
-              onChange={(qty) => onChange(replaceQuantity(value, item.id, qty))}
+              onChange={setQuantity}
             />
           ))}
         </Card>

@@ -1,6 +1,6 @@
 import { calculateLineTotal, formatRupees } from '@zoji/core';
 import type { AvailableGearItem } from '@zoji/core/contract';
-import { useContext, type ReactNode } from 'react';
+import { memo, useContext, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { GearIcon } from '@/components/art/gear-icon';
@@ -21,12 +21,12 @@ interface GearRowProps {
   item: AvailableGearItem;
   qty: number;
   days: number;
-  onChange: (qty: number) => void;
+  onChange: (gearItemId: string, qty: number) => void;
   /** False when `item.available` is the total stock, because the dates could not be checked. */
   isStockChecked?: boolean;
 }
 
-export function GearRow({
+export const GearRow = memo(function GearRow({
   item,
   qty,
   days,
@@ -68,11 +68,17 @@ export function GearRow({
             </Text>
           )}
         </View>
-        <Stepper collapsible label={item.name} value={qty} max={available} onChange={onChange} />
+        <Stepper
+          collapsible
+          label={item.name}
+          value={qty}
+          max={available}
+          onChange={(nextQty) => onChange(item.id, nextQty)}
+        />
       </Row>
     </SurfaceContext>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { padding: spacing.sm, borderRadius: radius.lg },

@@ -1,5 +1,5 @@
 import type { Vehicle } from '@zoji/core/contract';
-import { useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/icon';
@@ -18,7 +18,10 @@ interface VehicleGalleryProps {
   width: number;
 }
 
-export function VehicleGallery({ vehicle, width }: VehicleGalleryProps): ReactNode {
+export const VehicleGallery = memo(function VehicleGallery({
+  vehicle,
+  width,
+}: VehicleGalleryProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
@@ -67,7 +70,7 @@ export function VehicleGallery({ vehicle, width }: VehicleGalleryProps): ReactNo
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pager: {

@@ -1,6 +1,6 @@
 import { formatRupees } from '@zoji/core';
 import type { Vehicle } from '@zoji/core/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/text';
@@ -13,7 +13,10 @@ interface VehicleHeadingProps {
 }
 
 /** The model, type, licence and rates. Each rate wraps below its neighbour when text is large. */
-export function VehicleHeading({ vehicle, isScreenTitle = false }: VehicleHeadingProps): ReactNode {
+export const VehicleHeading = memo(function VehicleHeading({
+  vehicle,
+  isScreenTitle = false,
+}: VehicleHeadingProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -46,7 +49,7 @@ export function VehicleHeading({ vehicle, isScreenTitle = false }: VehicleHeadin
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },

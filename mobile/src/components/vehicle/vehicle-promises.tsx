@@ -1,6 +1,6 @@
 import { formatRupees } from '@zoji/core';
 import type { Vehicle } from '@zoji/core/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Card } from '@/components/common/card';
 import { ListRow } from '@/components/common/list-row';
@@ -14,7 +14,11 @@ const PROMISES = [
   { name: 'papers', icon: 'shield-check-outline' },
 ] as const;
 
-export function VehiclePromises({ vehicle }: { vehicle: Vehicle }): ReactNode {
+export const VehiclePromises = memo(function VehiclePromises({
+  vehicle,
+}: {
+  vehicle: Vehicle;
+}): ReactNode {
   const { t } = useTranslation();
   const values = { plate: vehicle.plate, amount: formatRupees(vehicle.deposit) };
 
@@ -33,4 +37,4 @@ export function VehiclePromises({ vehicle }: { vehicle: Vehicle }): ReactNode {
       </Card>
     </>
   );
-}
+});

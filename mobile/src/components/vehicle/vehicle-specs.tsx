@@ -1,5 +1,5 @@
 import type { Vehicle } from '@zoji/core/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/common/icon';
@@ -16,7 +16,11 @@ const SPECS = [
   { field: 'weightKg', icon: 'weight' },
 ] as const;
 
-export function VehicleSpecs({ vehicle }: { vehicle: Vehicle }): ReactNode {
+export const VehicleSpecs = memo(function VehicleSpecs({
+  vehicle,
+}: {
+  vehicle: Vehicle;
+}): ReactNode {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const hasTwoColumns = width < MIN_SINGLE_ROW_WIDTH * fontScale;
@@ -43,7 +47,7 @@ export function VehicleSpecs({ vehicle }: { vehicle: Vehicle }): ReactNode {
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   spec: { flexGrow: 1 },
