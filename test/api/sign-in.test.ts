@@ -158,6 +158,18 @@ describe('limits', () => {
     expectError(await requestCode(), 429, 'rate_limited', { reason: 'codesPerPhone' });
   });
 
+  test('a retry after the hourly limit is refused by that limit, not as a resend', async () => {
+    for (let sendCount = 0; sendCount < 5; sendCount += 1) await receiveCode();
+    await expireResendInterval();
+    await requestCode().expect(429);
+    expectError(await requestCode(), 429, 'rate_limited', { reason: 'codesPerPhone' });
+  });
+
+  test('a completed sign-in does not delay the next one', async () => {
+    await verifyCode(await receiveCode()).expect(200);
+    await requestCode().expect(204);
+  });
+
   test('an address gets 100 codes an hour, whatever X-Forwarded-For says', async () => {
     for (let index = 100; index < 200; index += 1)
       await requestCode(`+919876500${index}`).expect(204);

@@ -56,10 +56,13 @@ export async function verifyCode(
   await limiters.codeAttempts.reward(phone);
 
   // A missing profile rolls the deletion back, so the code stays valid for the next request.
-  return dataSource.transaction(async (manager) => {
+  const session = await dataSource.transaction(async (manager) => {
     const { affected } = await manager.delete(SignInCodeEntity, { phone, codeHash });
     if (affected === 0) throw createWrongCodeError('expired');
     const user = await registerUser(manager, request, now);
     return { token: await createSession(manager, user.id, now), user };
   });
+  // The code has been used, so the next request starts a new sign-in and is not a resend.
+  await limiters.codeResend.delete(phone);
+  return session;
 }
