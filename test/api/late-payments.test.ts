@@ -103,3 +103,9 @@ test('refunds a cancelled hold', async () => {
   await hold.renter.post(`/bookings/${hold.booking.id}/cancel`).expect(200);
   await expectLatePaymentRefunded(hold, 'cancelled');
 });
+
+test('refunds when a corrected date of birth makes the renter under age at pickup', async () => {
+  const hold = await createTimedOutHold();
+  await hold.renter.patch('/me').send({ dateOfBirth: '2009-06-11' }).expect(200);
+  await expectLatePaymentRefunded(hold);
+});

@@ -1,12 +1,13 @@
 import { HOLD_DURATION_MS } from '@zoji/core';
 import { expect, test } from 'vitest';
 
-import { createReturnedBooking } from './support/counter-factories';
+import { createPickedUpBooking, createReturnedBooking } from './support/counter-factories';
 import {
   createConfirmedBooking,
   createHold,
   createRenter,
   createSampleTrip,
+  createStaff,
   expectError,
   readBooking,
 } from './support/factories';
@@ -16,6 +17,16 @@ setUpTestServer();
 
 /** 17 on the sample's pickup date, 10 June 2027. */
 const UNDER_AGE_PROFILE = { dateOfBirth: '2009-06-11' };
+
+async function createCounterBooking() {
+  const [renter, staff] = [await createRenter(), await createStaff()];
+  const { name, phone, dateOfBirth } = renter.user;
+  const { body: booking } = await staff
+    .post('/staff/bookings')
+    .send({ ...(await createSampleTrip()), name, phone, dateOfBirth, advanceMethod: 'cash' })
+    .expect(200);
+  return { renter, booking };
+}
 
 test('a new name is normalized and leaves the other fields as they were', async () => {
   const renter = await createRenter();
@@ -40,7 +51,7 @@ test.each([
 });
 
 test.each([{ name: 'Sample renter B' }, { dateOfBirth: '2009-06-10' }])(
-  'a live booking takes the change %j',
+  'an upcoming booking takes the change %j',
   async (changes) => {
     const { renter, booking } = await createConfirmedBooking();
     await renter.patch('/me').send(changes).expect(200);
@@ -51,8 +62,12 @@ test.each([{ name: 'Sample renter B' }, { dateOfBirth: '2009-06-10' }])(
   },
 );
 
-test('a past booking keeps its details', async () => {
-  const { renter, booking } = await createReturnedBooking();
+test.each([
+  ['picked-up', createPickedUpBooking],
+  ['returned', createReturnedBooking],
+  ['counter', createCounterBooking],
+])('a %s booking keeps its details', async (_kind, createBooking) => {
+  const { renter, booking } = await createBooking();
   await renter.patch('/me').send({ name: 'Sample renter B' }).expect(200);
   expect((await readBooking(renter, booking.id)).renter).toEqual(booking.renter);
 });

@@ -3,7 +3,7 @@ import type { RouteDefinitions } from './route-definition';
 
 export const accountRoutes = {
   'PATCH /me': {
-    summary: 'Change the name or date of birth of the account and its live bookings',
+    summary: 'Change the name or date of birth of the account and its upcoming app bookings',
     access: 'user',
     body: profileSchema.partial(),
     reply: userSchema,

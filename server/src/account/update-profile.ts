@@ -1,6 +1,5 @@
-import { LIVE_STATUSES } from '@zoji/core';
 import type { Parsed, User } from '@zoji/core/contract';
-import { In } from 'typeorm';
+import { In, IsNull } from 'typeorm';
 
 import { assertPastDateOfBirth } from '../auth/users';
 import { assertOfAge, getLockedUser } from '../bookings/booking-guards';
@@ -9,7 +8,10 @@ import type { ServerContext } from '../context';
 import { BookingEntity } from '../db/entities/booking';
 import { UserEntity } from '../db/entities/user';
 
-/** Also updates live bookings, whose copies staff compare with the licence. Past ones stay. */
+/**
+ * Also updates the bookings that the renter made and has not picked up. The details that staff
+ * entered for a counter booking, or checked against the licence at pickup, are never overwritten.
+ */
 export function updateProfile(
   context: ServerContext,
   userId: string,
@@ -20,14 +22,14 @@ export function updateProfile(
     const user = getLockedUser(scope);
     if (Object.keys(changes).length === 0) return user;
 
-    const liveBookings = { userId, status: In(LIVE_STATUSES) };
+    const editableBookings = { userId, status: In(['held', 'confirmed']), createdById: IsNull() };
     if (changes.dateOfBirth) {
       assertPastDateOfBirth(changes.dateOfBirth, now);
-      for (const { pickupAt } of await manager.findBy(BookingEntity, liveBookings)) {
+      for (const { pickupAt } of await manager.findBy(BookingEntity, editableBookings)) {
         assertOfAge(changes.dateOfBirth, pickupAt.getTime());
       }
     }
-    await manager.update(BookingEntity, liveBookings, {
+    await manager.update(BookingEntity, editableBookings, {
       renterName: changes.name,
       renterDateOfBirth: changes.dateOfBirth,
     });

@@ -1,6 +1,7 @@
-import { getRidePeriod, type RefundReason } from '@zoji/core';
+import { getRidePeriod, isOfAge, type RefundReason } from '@zoji/core';
 import { MoreThan } from 'typeorm';
 
+import { toUser } from '../auth/users';
 import type { ServerContext } from '../context';
 import { BookingEntity } from '../db/entities/booking';
 import type { PaymentEntity } from '../db/entities/payment';
@@ -15,8 +16,10 @@ async function canConfirmLate(scope: BookingLockScope): Promise<boolean> {
   const { manager, now, booking, gearLines } = scope;
   const range = getRidePeriod(booking);
   if (booking.endReason !== 'timeout' || range.start <= now) return false;
-  const isAccountDeleted = booking.renterPhone === null;
-  if (isAccountDeleted) return false;
+
+  // An expired hold prevents neither the account's deletion nor a change to its date of birth.
+  const renter = scope.renter && toUser(scope.renter);
+  if (!renter || !isOfAge(renter.dateOfBirth, range.start)) return false;
 
   const hasLaterBooking = await manager.existsBy(BookingEntity, {
     userId: booking.userId,
