@@ -183,3 +183,15 @@ test('refuses a swap that the licence seen at pickup does not cover', async () =
   const response = await postChange(staff, booking, changes);
   expectError(response, 409, 'counter_check_failed', { reason: 'licence_insufficient' });
 });
+
+test('an overdue ride swaps to a vehicle that became free after the booked return', async () => {
+  const { staff, booking } = await createPickedUpBooking();
+  const { id: vehicleId } = await createVehicle();
+  const block = { vehicleId, from: '2027-06-13', to: '2027-06-13', reason: 'Service' };
+  await staff.post('/staff/blocks').send(block).expect(200);
+  setClock('06-14 10:00');
+  const changes = { vehicleId, ...buildReturn('06-16 10:00') };
+  expect(await changeBooking(staff, booking, { ...changes, renterAgreed: true })).toMatchObject(
+    changes,
+  );
+});

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import {
   changeBooking,
@@ -140,4 +140,40 @@ test('a vehicle can be blocked once its booking has moved', async () => {
   await staff.post('/staff/blocks').send(block).expect(409);
   await changeBooking(staff, booking, { vehicleId: (await createVehicle()).id, cause: 'hub' });
   await staff.post('/staff/blocks').send(block).expect(200);
+});
+
+test('on the pickup day, a vehicle whose paper lapses is neither offered nor accepted', async () => {
+  const { staff, booking } = await createBookingAndStaff();
+  const { id: vehicleId } = await createVehicle({ insuranceExpiresOn: '2027-06-12' });
+  setClock('06-10 09:00');
+  expect(await listMoveOptions(staff, booking, { cause: 'hub' })).not.toHaveProperty(vehicleId);
+  const response = await postChange(staff, booking, { vehicleId, cause: 'hub' });
+  expectError(response, 409, 'counter_check_failed', { reason: 'papers_lapse' });
+});
+
+test('before the pickup day, a paper that can still be renewed allows a move', async () => {
+  const { staff, booking } = await createBookingAndStaff();
+  const { id: vehicleId } = await createVehicle({ insuranceExpiresOn: '2027-06-12' });
+  setClock('06-09 20:00');
+  expect(await changeBooking(staff, booking, { vehicleId })).toMatchObject({ vehicleId });
+});
+
+describe('a later pickup, requested when no refund is left,', () => {
+  const LATER_DATES = { pickupAt: toIso('06-20 10:00'), returnAt: toIso('06-23 10:00') };
+
+  test('is refused to the renter', async () => {
+    const { renter, booking } = await createConfirmedBooking();
+    setClock('06-10 08:00');
+    const response = await postChange(renter, booking, LATER_DATES);
+    expectError(response, 409, 'wrong_status', { reason: 'change_window_closed' });
+  });
+
+  test('restores the refund when staff grant it', async () => {
+    const { renter, staff, booking } = await createBookingAndStaff();
+    setClock('06-10 08:00');
+    await changeBooking(staff, booking, LATER_DATES);
+    await renter
+      .get(`/bookings/${booking.id}/cancel-preview`)
+      .expect(200, { refund: 146_000, rule: 'full' });
+  });
 });

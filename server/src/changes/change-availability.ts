@@ -1,11 +1,10 @@
 import {
   type ChangeError,
   getRidePeriod,
+  hasBlockingPaper,
   isMoveLicensed,
-  listLapsedPapers,
   type Period,
   subtractPeriods,
-  toHubDate,
 } from '@zoji/core';
 import type { EntityManager } from 'typeorm';
 
@@ -34,20 +33,11 @@ export function buildNewResourceQuery(change: RequestedChange): AvailabilityQuer
   return buildQuery(change, { start, end: ride.end });
 }
 
-/** Before pickup a paper can still be renewed, and the pickup itself checks it. */
-function hasPaperLapsingMidRide(
-  { booking, trip }: RequestedChange,
-  vehicle: VehicleEntity,
-): boolean {
-  const returnDate = toHubDate(getRidePeriod(trip).end);
-  return booking.status === 'picked_up' && listLapsedPapers(vehicle, returnDate).length > 0;
-}
-
 /** Returns why the booking cannot move to `vehicle` even if it is free, or null. */
 export function findMoveError(change: RequestedChange, vehicle: VehicleEntity): ChangeError | null {
-  const { booking, cause } = change;
+  const { booking, trip, cause, now } = change;
   if (!isMoveLicensed(booking, vehicle.licenceCategory, cause)) return 'licence_insufficient';
-  return hasPaperLapsingMidRide(change, vehicle) ? 'papers_lapse' : null;
+  return hasBlockingPaper(vehicle, getRidePeriod(trip), now) ? 'papers_lapse' : null;
 }
 
 /**
@@ -59,10 +49,11 @@ export async function assertChangeAvailable(
   change: RequestedChange,
   resources: TripResources,
 ): Promise<void> {
-  const { booking, trip } = change;
+  const { booking, trip, now } = change;
   const newResourceQuery = buildNewResourceQuery(change);
+  const isMove = trip.vehicleId !== booking.vehicleId;
 
-  if (trip.vehicleId !== booking.vehicleId) {
+  if (isMove) {
     const moveError = findMoveError(change, resources.vehicle);
     if (moveError) throw createChangeError(moveError);
     const vehicleConflict = await findVehicleConflict(manager, resources.vehicle, newResourceQuery);
@@ -70,9 +61,15 @@ export async function assertChangeAvailable(
   }
 
   for (const addedPeriod of subtractPeriods(getRidePeriod(trip), [getRidePeriod(booking)])) {
-    const conflict = await findTripConflict(manager, resources, buildQuery(change, addedPeriod));
+    // For an overdue ride `addedPeriod` starts in the past, before a new vehicle is needed.
+    const query = buildQuery(change, addedPeriod);
+    const conflict = isMove
+      ? await findGearConflict(manager, resources.gear, query)
+      : await findTripConflict(manager, resources, query);
     if (conflict) throw conflict;
-    if (hasPaperLapsingMidRide(change, resources.vehicle)) throw createChangeError('papers_lapse');
+    if (hasBlockingPaper(resources.vehicle, getRidePeriod(trip), now)) {
+      throw createChangeError('papers_lapse');
+    }
   }
 
   const bookedQuantities = new Map(booking.gear.map((line) => [line.gearItemId, line.qty]));

@@ -3,8 +3,7 @@ import {
   countRentalDays,
   findDurationError,
   getRidePeriod,
-  listLapsedPapers,
-  toHubDate,
+  hasBlockingPaper,
 } from '@zoji/core';
 import type { Parsed, VehicleOption } from '@zoji/core/contract';
 
@@ -24,13 +23,10 @@ export async function listWalkInOptions(
   assertNoDateError(findDurationError(range));
 
   const days = countRentalDays(range);
-  const startsToday = toHubDate(range.start) === toHubDate(now);
   const { gstRatePercent } = await loadSettings(manager);
   const vehicles = await findFreeVehicles(manager, { range, now });
   const items = vehicles
-    .filter(
-      (vehicle) => !startsToday || listLapsedPapers(vehicle, toHubDate(range.end)).length === 0,
-    )
+    .filter((vehicle) => !hasBlockingPaper(vehicle, range, now))
     .map((vehicle) => {
       const { total, deposit } = calculatePrice({ days, vehicle, gear: [], gstRatePercent });
       return { vehicle: toVehicleForRole(vehicle, 'staff'), total, deposit };
