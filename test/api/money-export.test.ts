@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
 import { formatBookingCode } from '@zoji/core';
+import { MAX_CONCURRENT_EXPORTS } from '@zoji/server/http/limits';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { createReturnedBooking } from './support/counter-factories';
@@ -114,6 +115,18 @@ describe('streaming', { timeout: 120_000 }, () => {
     response.destroy();
     await waitForOpenExports(0);
     await waitForIdlePool();
+  });
+
+  test('stalled downloads cannot take more than their share of the pool', async () => {
+    const responses: IncomingMessage[] = [];
+    for (let index = 0; index <= MAX_CONCURRENT_EXPORTS; index += 1) {
+      const [response] = await once(await startExport(), 'response');
+      responses.push(response);
+    }
+    for (const response of responses) response.destroy();
+    await waitForOpenExports(0);
+    await waitForIdlePool();
+    expect(responses.map(({ statusCode }) => statusCode)).toEqual([200, 200, 200, 429]);
   });
 
   test('a disconnect before the first row releases the connection', async () => {

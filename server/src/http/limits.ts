@@ -9,6 +9,9 @@ import type { DataSource } from 'typeorm';
 
 import { createRateLimitError } from './api-error';
 
+/** An export keeps one of the instance's pooled connections for as long as its download takes. */
+export const MAX_CONCURRENT_EXPORTS = 3;
+
 /** At most `points` events in `duration` seconds of system time. */
 interface RateLimit {
   points: number;
@@ -42,6 +45,7 @@ type SharedLimitName = 'codeAttempts' | 'codeResend' | 'codesPerPhone' | 'codesP
 
 export interface Limiters extends Record<SharedLimitName, RateLimiterAbstract> {
   requestsPerAddress: RateLimiterAbstract | null;
+  concurrentExports: RateLimiterAbstract;
 }
 
 export function createLimiters(dataSource: DataSource, limits: Limits): Limiters {
@@ -65,6 +69,12 @@ export function createLimiters(dataSource: DataSource, limits: Limits): Limiters
     requestsPerAddress:
       limits.requestsPerAddress &&
       new RateLimiterMemory({ ...limits.requestsPerAddress, keyPrefix: 'requestsPerAddress' }),
+    // With a duration of 0, points never expire: `withConcurrencyLimit` releases them.
+    concurrentExports: new RateLimiterMemory({
+      points: MAX_CONCURRENT_EXPORTS,
+      duration: 0,
+      keyPrefix: 'concurrentExports',
+    }),
   };
 }
 
@@ -76,5 +86,20 @@ export async function consumeLimit(limiter: RateLimiterAbstract, key: string): P
     if (rejection instanceof RateLimiterRes)
       throw createRateLimitError(limiter.keyPrefix, rejection.msBeforeNext);
     throw rejection;
+  }
+}
+
+/** Holds one of the limiter's points while `work` runs, or throws `rate_limited`. */
+export async function withConcurrencyLimit(
+  limiter: RateLimiterAbstract,
+  work: () => Promise<void>,
+): Promise<void> {
+  const key = 'instance';
+  try {
+    await consumeLimit(limiter, key);
+    await work();
+  } finally {
+    // A refused call has been counted too.
+    await limiter.reward(key);
   }
 }

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
 import { formatBookingCode, MINUTE_MS, PAISE_PER_RUPEE, type PaymentMethod } from '@zoji/core';
@@ -6,6 +7,7 @@ import { type Options, stringify } from 'csv-stringify';
 import type { Response } from 'express';
 
 import type { ServerContext } from '../context';
+import { withConcurrencyLimit } from '../http/limits';
 import {
   type EntryType,
   getLedgerBounds,
@@ -125,19 +127,33 @@ function isClientDisconnect(error: unknown): boolean {
 }
 
 /** Streams from a database cursor at the client's pace, so memory use is independent of `range`. */
-export async function exportLedger(
+async function streamLedger(
   { dataSource }: ServerContext,
   range: ReportRange,
   response: Response,
 ): Promise<void> {
   const queryRunner = dataSource.createQueryRunner();
+  let rows: Readable | undefined;
   try {
-    const rows = await queryRunner.stream(EXPORT_SQL, getLedgerBounds(range));
+    rows = await queryRunner.stream(EXPORT_SQL, getLedgerBounds(range));
     response.attachment(getExportFileName(range)).setTimeout(IDLE_TIMEOUT_MS);
     await pipeline(rows, mapToCsvRecords, stringify(CSV_OPTIONS), response);
   } catch (error) {
     if (!isClientDisconnect(error)) throw error;
   } finally {
+    // `pipeline` may reject an already closed response without closing its source, and an open
+    // cursor would block the next user of the connection.
+    rows?.destroy();
     await queryRunner.release();
   }
+}
+
+export function exportLedger(
+  context: ServerContext,
+  range: ReportRange,
+  response: Response,
+): Promise<void> {
+  return withConcurrencyLimit(context.limiters.concurrentExports, () =>
+    streamLedger(context, range, response),
+  );
 }
