@@ -8,6 +8,8 @@ import { startJobs } from './jobs/start-jobs';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
+/** Longer than a reverse proxy's usual 60 s, so that it never reuses a connection being closed. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 export interface ServerOptions extends AppOptions {
   databaseUrl: string;
@@ -20,7 +22,11 @@ export interface ServerOptions extends AppOptions {
  * connections, lets running requests and jobs finish, and closes the database pool.
  */
 export async function startServer(context: ServerContext, options: ServerOptions): Promise<number> {
-  const server = createServer(createApp(context, options)).listen(options.port, options.host);
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createApp(context, options),
+  );
+  server.listen(options.port, options.host);
   await once(server, 'listening');
   const jobs = startJobs(context, options.databaseUrl);
 
