@@ -21,7 +21,8 @@ import { TEST_LOGINS } from './test-logins';
 const { HOST = '127.0.0.1', PORT = '4000', WEB_ROOT, SAMPLE_DATA } = process.env;
 
 /** Expo serves the app from another port of this machine, on loopback or a private network. */
-const LOCAL_ORIGIN = /^http:\/\/(localhost|(127|10|172|192)(\.\d+){3})(:\d+)?$/;
+const LOCAL_ORIGIN =
+  /^http:\/\/(localhost|((127|10)\.\d+|172\.(1[6-9]|2\d|3[01])|192\.168)(\.\d+){2})(:\d+)?$/;
 
 async function seedSampleData(context: ServerContext, standIns: StandIns): Promise<void> {
   console.log('Adding the sample data…');
