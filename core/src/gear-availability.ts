@@ -5,7 +5,7 @@ export interface GearUsage extends Period {
 }
 
 /** Returns the highest quantity in use at any single instant of `range`. */
-export function calculatePeakUsage(usages: readonly GearUsage[], range: Period): number {
+function calculatePeakUsage(usages: readonly GearUsage[], range: Period): number {
   const events = usages
     .filter((usage) => hasOverlap(usage, range))
     .flatMap((usage) => [

@@ -4,7 +4,7 @@ import type { Period } from './period';
 import { findPickupError, findReturnError } from './ride-dates';
 import { isRideAvailable } from './vehicle-availability';
 
-export const SLOT_INTERVAL_MS = 30 * MINUTE_MS;
+const SLOT_INTERVAL_MS = 30 * MINUTE_MS;
 /** The lead time for staff. It is negative so that the slot under way can be booked. */
 export const COUNTER_LEAD_MS = 1 - SLOT_INTERVAL_MS;
 
@@ -15,7 +15,7 @@ export interface SlotConstraints {
 }
 
 /** Lists the instants on `date` that the time pickers can show. */
-export function listHubSlots(date: string): number[] {
+function listHubSlots(date: string): number[] {
   const closing = toInstant(date, HUB_HOURS.closesAt);
   const slots: number[] = [];
   for (let slot = toInstant(date, HUB_HOURS.opensAt); slot <= closing; slot += SLOT_INTERVAL_MS) {

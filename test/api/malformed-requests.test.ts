@@ -49,6 +49,13 @@ describe.each(listRouteKeys(({ rawBody }) => rawBody))('%s refuses', (key) => {
   });
 });
 
+test.each(listRouteKeys(({ params }) => params))(
+  '%s answers 404 for a malformed id',
+  async (key) => {
+    expectError(await requestRoute(staff, key, 'unknown-id'), 404, 'not_found');
+  },
+);
+
 test('the body limit applies after decompression', async () => {
   const body = gzipSync('{}'.padEnd(MAX_JSON_BYTES + 1));
   expectError(

@@ -19,7 +19,7 @@ export type User = z.infer<typeof userSchema>;
 
 export const profileSchema = z.object({ name: nameSchema, dateOfBirth: dateSchema });
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .overwrite((text) => normalizeDigits(text).replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), 'invalid_code');

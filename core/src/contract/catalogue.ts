@@ -5,7 +5,6 @@ import { normalizeIdentifier } from '../identifiers';
 import { MAX_GEAR_STOCK, MAX_PHOTOS_PER_VEHICLE } from '../limits';
 import { gearItemSchema, vehicleSchema } from './availability';
 import {
-  createLineSchema,
   createListSchema,
   dateSchema,
   idParamsSchema,
@@ -18,9 +17,8 @@ import { photoUrlSchema } from './photos';
 import type { RouteDefinitions } from './route-definition';
 
 const MIN_PLATE_CHARACTERS = 4;
-const MAX_PLATE_LENGTH = 24;
 
-const plateSchema = createLineSchema(MAX_PLATE_LENGTH)
+const plateSchema = nameSchema
   .toUpperCase()
   .refine((plate) => normalizeIdentifier(plate).length >= MIN_PLATE_CHARACTERS, 'invalid_plate');
 

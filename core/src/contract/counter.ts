@@ -35,7 +35,7 @@ export const pickupInputSchema = vehicleReadingsSchema.extend({
   existingMarks: noteSchema.default(''),
 });
 
-export const returnInputSchema = vehicleReadingsSchema.extend({
+const returnInputSchema = vehicleReadingsSchema.extend({
   depositReturned: amountSchema,
   /** Defaults to the method by which the deposit was collected. */
   depositReturnMethod: counterMethodSchema.optional(),

@@ -11,11 +11,18 @@ function isStorableText(text: string): boolean {
   return !text.includes('\0') && !/[\ud800-\udfff]/u.test(text);
 }
 
+/** Adds the seconds and the offset's colon, which ISO 8601 allows a client to omit. */
+function normalizeInstant(text: string): string {
+  return text.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
-export const instantSchema = z.iso
-  .datetime({ offset: true, error: 'invalid_date' })
+export const instantSchema = z
+  .string()
+  .overwrite(normalizeInstant)
+  .check(z.iso.datetime({ offset: true, error: 'invalid_date' }))
   .refine(hasSupportedYear, 'invalid_date');
 export const dateSchema = z.iso.date('invalid_date').refine(hasSupportedYear, 'invalid_date');
 export const monthSchema = z
@@ -32,13 +39,9 @@ export function createTextSchema(maxLength: number): z.ZodString {
 }
 
 /** Required single-line text, with runs of white space collapsed. */
-export function createLineSchema(maxLength: number): z.ZodString {
-  return createTextSchema(maxLength)
-    .min(1)
-    .overwrite((text) => text.replace(/\s+/g, ' '));
-}
-
-export const nameSchema = createLineSchema(MAX_NAME_LENGTH);
+export const nameSchema = createTextSchema(MAX_NAME_LENGTH)
+  .min(1)
+  .overwrite((text) => text.replace(/\s+/g, ' '));
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
 
 export function createListSchema<Item extends z.ZodType>(

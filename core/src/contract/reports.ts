@@ -1,16 +1,13 @@
 import { z } from 'zod';
 
 import { PAYMENT_METHODS } from '../enums';
-import { DAY_MS, toInstant } from '../hub-time';
+import { createLimitedDateRangeSchema, dateRangeSchema } from './date-range';
 import { dateSchema, idSchema } from './fields';
 import type { RouteDefinitions } from './route-definition';
 
 const MAX_REPORT_DAYS = 366;
 
-/** Whole hub days, both ends included. */
-export const reportRangeSchema = z
-  .object({ from: dateSchema, to: dateSchema })
-  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'invalid_range' });
+export const reportRangeSchema = dateRangeSchema;
 export type ReportRange = z.infer<typeof reportRangeSchema>;
 
 /** Money that moved in the period. Only `takings` and `net` can be negative. */
@@ -71,10 +68,7 @@ export const reportRoutes = {
   'GET /staff/money': {
     summary: `Total the payment and counter records of up to ${MAX_REPORT_DAYS} hub days`,
     access: 'staff',
-    query: reportRangeSchema.refine(
-      ({ from, to }) => toInstant(to) - toInstant(from) < MAX_REPORT_DAYS * DAY_MS,
-      { path: ['to'], error: 'too_large' },
-    ),
+    query: createLimitedDateRangeSchema(MAX_REPORT_DAYS),
     reply: moneyReportSchema,
   },
   'GET /staff/money/export': {

@@ -5,12 +5,13 @@ import { normalizeIdentifier } from '../identifiers';
 import { parseOpeningHours } from '../opening-hours';
 import { ADVANCE_PERCENT } from '../pricing';
 import { CANCELLATION_TERMS } from '../refund';
-import { createTextSchema, dateSchema, instantSchema, nameSchema } from './fields';
+import { dateRangeSchema } from './date-range';
+import { createTextSchema, instantSchema, nameSchema } from './fields';
 import { phoneSchema } from './phone';
 import type { RouteDefinitions } from './route-definition';
 
-export const MAX_ADDRESS_LENGTH = 300;
-export const MAX_NOTICE_LENGTH = 300;
+const MAX_ADDRESS_LENGTH = 300;
+const MAX_NOTICE_LENGTH = 300;
 
 /** Rewrites a typed range such as "8.00 - 22:00" as "08:00–22:00". */
 function normalizeHours(text: string): string {
@@ -32,9 +33,9 @@ const openingHoursSchema = z
   .refine(isAscendingHours, 'invalid_range');
 
 /** A message for renters that applies from `from` to `to`, both included. */
-const noticeSchema = z
-  .object({ text: createTextSchema(MAX_NOTICE_LENGTH).min(1), from: dateSchema, to: dateSchema })
-  .refine((notice) => notice.from <= notice.to, { path: ['to'], error: 'invalid_range' });
+const noticeSchema = dateRangeSchema.safeExtend({
+  text: createTextSchema(MAX_NOTICE_LENGTH).min(1),
+});
 export type Notice = z.infer<typeof noticeSchema>;
 
 export const editableSettingsSchema = z.object({

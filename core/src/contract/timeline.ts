@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { DAY_MS, toInstant } from '../hub-time';
 import { vehicleSchema } from './availability';
 import { blockSchema } from './catalogue';
-import { dateSchema, idSchema, instantSchema } from './fields';
+import { createLimitedDateRangeSchema, dateRangeSchema } from './date-range';
+import { idSchema, instantSchema } from './fields';
 import type { RouteDefinitions } from './route-definition';
 
 const MAX_TIMELINE_DAYS = 62;
@@ -27,11 +27,9 @@ const timelineVehicleSchema = vehicleSchema
   .extend({ rides: z.array(timelineRideSchema), blocks: z.array(blockSchema) });
 export type TimelineVehicle = z.infer<typeof timelineVehicleSchema>;
 
-/** Whole hub days, both ends included. */
-const timelineRangeSchema = z.object({ from: dateSchema, to: dateSchema });
-export type TimelineRange = z.infer<typeof timelineRangeSchema>;
+export type TimelineRange = z.infer<typeof dateRangeSchema>;
 
-const timelineSchema = timelineRangeSchema.extend({
+const timelineSchema = dateRangeSchema.safeExtend({
   /** A retired vehicle is listed only if it has a ride. `photos` holds at most the first photo. */
   items: z.array(timelineVehicleSchema),
 });
@@ -41,12 +39,7 @@ export const timelineRoutes = {
   'GET /staff/timeline': {
     summary: `List each vehicle's rides and blocks that affect up to ${MAX_TIMELINE_DAYS} hub days`,
     access: 'staff',
-    query: timelineRangeSchema
-      .refine(({ from, to }) => from <= to, { path: ['to'], error: 'invalid_range' })
-      .refine(({ from, to }) => toInstant(to) - toInstant(from) < MAX_TIMELINE_DAYS * DAY_MS, {
-        path: ['to'],
-        error: 'too_large',
-      }),
+    query: createLimitedDateRangeSchema(MAX_TIMELINE_DAYS),
     reply: timelineSchema,
   },
 } as const satisfies RouteDefinitions;

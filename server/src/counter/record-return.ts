@@ -77,7 +77,7 @@ function assertReturnAmounts(
   }
 }
 
-/** Availability is not checked: a return is a fact, even when it runs into the next booking. */
+/** Availability is not checked: a return is recorded even if it overlaps the next booking. */
 export async function recordReturn(
   context: ServerContext,
   staff: User,

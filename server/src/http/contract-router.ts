@@ -8,7 +8,7 @@ import type { ServerContext } from '../context';
 import { ApiError } from './api-error';
 import { consumeLimit } from './limits';
 import type { RouteHandlers } from './route-handlers';
-import { omitEmptyParameters, parseRequestPart } from './validation';
+import { omitEmptyParameters, parsePathParameters, parseRequestPart } from './validation';
 
 const MAX_JSON_BYTES = 100 * 1024;
 
@@ -59,7 +59,7 @@ function createRequestHandler(
 
     const user = await authenticate(context, request);
     assertAccess(route.access, user);
-    const params = route.params && parseRequestPart('params', route.params, request.params);
+    const params = route.params && parsePathParameters(route.params, request.params);
     const query =
       route.query && parseRequestPart('query', route.query, omitEmptyParameters(request.query));
     const body = await readBody(request, response);

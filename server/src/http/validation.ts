@@ -24,6 +24,13 @@ export function parseRequestPart<Output>(
   });
 }
 
+/** Ids are opaque to clients, so a malformed one is reported like any other unknown id. */
+export function parsePathParameters<Output>(schema: z.ZodType<Output>, value: unknown): Output {
+  const result = schema.safeParse(value);
+  if (!result.success) throw new ApiError('not_found', 'No record has the id in the path.');
+  return result.data;
+}
+
 /** Treats `?type=&from=` as if those parameters were absent. */
 export function omitEmptyParameters(query: object): object {
   return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
