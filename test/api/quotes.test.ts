@@ -5,6 +5,7 @@ import {
   buildTrip,
   createGearItem,
   createSampleTrip,
+  createHold,
   createVehicle,
   expectError,
 } from './support/factories';
@@ -102,4 +103,11 @@ test('a total above the storable limit is refused', async () => {
     400,
     'invalid_request',
   );
+});
+
+test("a buffer from the previous month refuses the next month's first morning", async () => {
+  const vehicle = await createVehicle();
+  await createHold(buildTrip(vehicle, '06-28 10:00', '06-30 18:00'));
+  const response = await requestQuote(buildTrip(vehicle, '07-01 10:00', '07-02 10:00'));
+  expectError(response, 409, 'vehicle_unavailable');
 });
