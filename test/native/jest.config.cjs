@@ -8,6 +8,7 @@ const BABEL_CONFIG = require.resolve('../../mobile/babel.config.js');
 // Metro implements import() itself, so the app's Babel preset leaves it untransformed.
 const BABEL_PLUGINS = ['@babel/plugin-transform-dynamic-import'];
 const SOURCE_PATTERN = '\\.[jt]sx?$';
+const PRECOMPILED_PATTERN = '/node_modules/.*/lib/commonjs/.*\\.js$';
 
 function createProject({ watchPlugins, ...preset }) {
   const [transformer, { caller }] = preset.transform[SOURCE_PATTERN];
@@ -19,6 +20,7 @@ function createProject({ watchPlugins, ...preset }) {
       ...preset.transform,
       [SOURCE_PATTERN]: [transformer, { caller, configFile: BABEL_CONFIG, plugins: BABEL_PLUGINS }],
     },
+    transformIgnorePatterns: [...preset.transformIgnorePatterns, PRECOMPILED_PATTERN],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^@/(.*)$': '<rootDir>/mobile/src/$1',
@@ -35,7 +37,8 @@ module.exports = {
   globalTeardown: '<rootDir>/test/native/support/global-teardown.ts',
   // The first test of a run transforms the whole app.
   testTimeout: 180_000,
-  // All tests share one server, and therefore one clock.
-  maxWorkers: 1,
+  maxWorkers: 2,
+  // Each test file leaves its copy of React Native in the worker's heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [iosPreset, androidPreset].map(createProject),
 };

@@ -50,10 +50,11 @@ test('the chat is disabled outside the support hours', async () => {
 
 test('staff reply from the inbox', async () => {
   const chat = await createChatScenario(hub);
-  await chat.sendMessage('Do you have panniers?');
+  const question = `Do you have panniers for ${chat.renter.user.id}?`;
+  await chat.sendMessage(question);
   renderApp({ url: '/inbox', session: chat.staff });
 
-  await pressButton(/Do you have panniers/);
+  await pressButton(question);
   await submitMessage('We do.');
 
   await waitFor(async () => expect(await chat.listTexts()).toContain('We do.'));

@@ -2,18 +2,25 @@ import { createTestDatabase } from '../../support/database';
 import { startDevServer } from '../../support/dev-server';
 
 declare global {
-  var stopTestServer: () => Promise<void>;
+  var stopTestServers: () => Promise<unknown>;
 }
 
-export default async function startTestServer() {
+/** Returns the function that stops the server and drops its database. */
+async function startWorkerServer(workerId: number) {
   const database = await createTestDatabase();
   const server = await startDevServer(database.url, { SAMPLE_DATA: 'off' });
-  Object.assign(process.env, {
-    EXPO_PUBLIC_API_URL: server.url,
-    DEV_SERVER_DATABASE_URL: database.url,
-  });
-  globalThis.stopTestServer = async () => {
+  process.env[`TEST_SERVER_URL_${workerId}`] = server.url;
+  process.env[`TEST_SERVER_DATABASE_URL_${workerId}`] = database.url;
+  return async () => {
     await server.stop();
     await database.drop();
   };
+}
+
+/** Each worker has its own server, because tests set the server's clock. */
+export default async function startTestServers({ maxWorkers }: { maxWorkers: number }) {
+  const stopFunctions = await Promise.all(
+    Array.from({ length: maxWorkers }, (_, index) => startWorkerServer(index + 1)),
+  );
+  globalThis.stopTestServers = () => Promise.all(stopFunctions.map((stopServer) => stopServer()));
 }

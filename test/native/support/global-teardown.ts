@@ -1,3 +1,3 @@
-export default function tearDownServer() {
-  return globalThis.stopTestServer();
+export default function tearDownServers() {
+  return globalThis.stopTestServers();
 }

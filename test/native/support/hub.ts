@@ -1,6 +1,4 @@
 import { createHub } from '../../support/hub';
+import { WORKER_SERVER } from './worker-server';
 
-export const hub = createHub({
-  url: process.env.EXPO_PUBLIC_API_URL!,
-  databaseUrl: process.env.DEV_SERVER_DATABASE_URL!,
-});
+export const hub = createHub(WORKER_SERVER);

@@ -18,10 +18,22 @@ Object.defineProperty(NativeModules, 'RNCNetInfo', {
 });
 
 const connectedFetch = globalThis.fetch;
-globalThis.fetch = (input, init) =>
-  device.isOffline ? Promise.reject(new TypeError('Failed to fetch')) : connectedFetch(input, init);
+globalThis.fetch = (input, init) => {
+  if (device.isOffline) return Promise.reject(new TypeError('Failed to fetch'));
+  // Loading modules blocks the event loop, so Node would reuse a socket that the server has closed.
+  if (input instanceof Request) input.headers.set('Connection', 'close');
+  return connectedFetch(input, init);
+};
 
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// Only expo-router's test helpers import Reanimated, whose several hundred modules are slow to load.
+jest.mock('react-native-reanimated', () => ({}));
+jest.mock('react-native-reanimated/mock', () => ({ default: {} }));
+
+// Test components have no native handle, and looking for one would load the native renderer.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual<object>('react-native/Libraries/ReactNative/RendererProxy'),
+  findNodeHandle: () => null,
+}));
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -35,8 +47,8 @@ jest.mock(
 // FlashList's own jestSetup mocks these too, but also maps FlashList to an export that 2.0.2 lacks.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 10_000 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 10_000 }),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
