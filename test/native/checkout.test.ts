@@ -1,11 +1,13 @@
 import { expect, jest, test } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 
 import type { PaymentGateway } from '@/services/payment-gateway';
 
 import { createLocalPaymentGateway } from '../stand-ins/local-payment-gateway';
 import { createBookingScenarios } from '../support/booking-scenarios';
+import { createChatScenario } from '../support/chat-scenario';
 import { createPhoneNumber } from '../support/insert-account';
 import { hub } from './support/hub';
 import { pressButton } from './support/press-button';
@@ -88,6 +90,21 @@ test('sign-in succeeds when the secure store cannot be written', async () => {
 
   expect(await screen.findByText('No bookings yet')).toBeOnTheScreen();
   warn.mockRestore();
+});
+
+test("the next sign-in removes an unreadable session's chat draft", async () => {
+  const readChats = () => AsyncStorage.getItem('zoji.chats');
+  renderApp({ url: '/support-chat', session: (await createChatScenario(hub)).renter });
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'My hotel is in Rajbagh');
+  await waitFor(async () => expect(await readChats()).toContain('Rajbagh'));
+  jest.mocked(SecureStore.getItemAsync).mockRejectedValueOnce(new Error('Could not decrypt'));
+  renderApp({ url: '/bookings' });
+
+  await pressButton('Booked before? Sign in');
+  await signIn((await hub.createRenter()).user.phone);
+
+  await screen.findByText('No bookings yet');
+  expect(await readChats()).not.toContain('Rajbagh');
 });
 
 test('a pass asks for sign-in when the secure store cannot be read', async () => {

@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { Linking } from 'react-native';
 
@@ -18,10 +19,12 @@ function chooseOption(group: string, option: string) {
   fireEvent.press(within(screen.getByLabelText(group)).getByText(option));
 }
 
+/** Returns the permission, which a test can change as the system settings would. */
 function setCameraPermission(granted: boolean) {
   const permission = { ...GRANTED_PERMISSION, granted };
   const getPermission = async () => permission;
   jest.mocked(useCameraPermissions).mockReturnValue([permission, getPermission, getPermission]);
+  return permission;
 }
 
 test('a scanned code opens its pickup, which is then recorded', async () => {
@@ -54,12 +57,24 @@ test('with the camera denied, a typed code opens the booking', async () => {
   expect(await screen.findByText('Mark picked up')).toBeOnTheScreen();
 });
 
+test('the scanner starts after the camera is allowed in the settings', async () => {
+  const permission = setCameraPermission(false);
+  renderApp({ url: '/staff/scan', session: await hub.createStaff() });
+  await screen.findByText('Open settings');
+
+  act(() => focusManager.setFocused(false));
+  permission.granted = true;
+  act(() => focusManager.setFocused(true));
+
+  expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+});
+
 test('one tap on Today calls the renter', async () => {
-  const renter = await hub.createRenter({ name: 'Sample caller' });
+  const renter = await hub.createRenter({ name: `Sample renter ${crypto.randomUUID()}` });
   await hub.setClock((await hub.createPaidBooking(renter)).pickupAt);
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   renderApp({ url: '/today', session: await hub.createStaff() });
-  fireEvent.press(await screen.findByLabelText('Call Sample caller'));
+  fireEvent.press(await screen.findByLabelText(`Call ${renter.user.name}`));
   expect(openUrl).toHaveBeenCalledWith(`tel:${renter.user.phone}`);
 });
 
