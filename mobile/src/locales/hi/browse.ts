@@ -1,11 +1,11 @@
 import type { browse as english } from '../en/browse';
 
 export const browse: typeof english = {
-  title: 'कश्मीर की सवारी',
+  title: 'चलो कश्मीर',
   hubLine: '%{name} · %{hours} खुला',
   tagline: 'बाइक, स्कूटर और सामान',
   dates: {
-    prompt: 'सवारी कब करनी है?',
+    prompt: 'राइड कब करनी है?',
     hint: 'खाली बाइक देखने के लिए तारीखें चुनें',
     times: '%{duration} · %{pickup} से %{return}',
     sheetTitle: 'आपकी तारीखें',

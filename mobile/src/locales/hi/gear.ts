@@ -2,7 +2,7 @@ import type { gear as english } from '../en/gear';
 
 export const gear: typeof english = {
   title: 'सामान जोड़ें',
-  intro: 'सब वैकल्पिक है। बाइक के साथ लें और उसी के साथ लौटाएँ।',
+  intro: 'चाहें तो जोड़ें। बाइक के साथ लें और लौटाएँ।',
   lineTotal: 'कुल %{amount}',
   unavailable: 'इन तारीखों में उपलब्ध नहीं',
   remaining: { one: 'सिर्फ़ %{count} उपलब्ध', other: 'सिर्फ़ %{count} उपलब्ध' },

@@ -8,7 +8,7 @@ export const vehicle: typeof english = {
     selected: 'चुना गया',
     status: {
       free: 'खाली',
-      partial: 'कुछ समय',
+      partial: 'कुछ घंटे',
       booked: 'बुक',
       blocked: 'सर्विस में',
       unavailable: 'उपलब्ध नहीं',
@@ -22,7 +22,7 @@ export const vehicle: typeof english = {
     incomplete: 'पहले पिकअप का दिन चुनें, फिर वापसी का',
     restart: {
       unavailable: 'इन दिनों के बीच बाइक खाली नहीं है, इसलिए अब यह दिन आपका पिकअप है।',
-      too_long: 'किराया अधिकतम %{maxDays} दिन का हो सकता है, इसलिए अब यह दिन आपका पिकअप है।',
+      too_long: 'बुकिंग अधिकतम %{maxDays} दिन की हो सकती है, इसलिए अब यह दिन आपका पिकअप है।',
     },
   },
   gallery: {
@@ -37,12 +37,12 @@ export const vehicle: typeof english = {
   },
   about: 'इस बाइक के बारे में',
   promises: {
-    exact: { title: 'यही बाइक मिलेगी', message: 'आप नंबर %{plate} बुक करते हैं, कोई श्रेणी नहीं।' },
-    serviced: { title: 'हर किराए के बाद सर्विस', message: 'इसके लिए पूरा एक दिन रखा जाता है।' },
+    exact: { title: 'यही बाइक मिलेगी', message: 'आपकी बुकिंग इसी नंबर की है: %{plate}' },
+    serviced: { title: 'हर राइड के बाद सर्विस', message: 'इसके लिए पूरा एक दिन रखा जाता है।' },
     papers: { title: 'कागज़ात पूरे', message: 'वैध बीमा, रजिस्ट्रेशन और प्रदूषण प्रमाणपत्र।' },
     deposit: {
-      title: '%{amount} वापसी योग्य डिपॉज़िट',
-      message: 'पिकअप पर जमा करें, वापसी पर वापस पाएँ।',
+      title: '%{amount} रिफ़ंडेबल डिपॉज़िट',
+      message: 'पिकअप पर जमा करें, बाइक लौटाने पर वापस पाएँ।',
     },
   },
   chooseDates: 'तारीखें चुनें',
