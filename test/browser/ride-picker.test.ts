@@ -145,3 +145,13 @@ for (const phoneTime of ['2020-02-02T00:00:00Z', '2031-11-11T00:00:00Z']) {
     await expect(flow.getButton('Pickup, Tue 1 Jun, 11:00')).toBeVisible();
   });
 }
+
+test('a day is a full touch target at a width of 320', async ({ page, openApp, flow, vehicle }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(`/vehicle/${vehicle.id}`);
+  await flow.waitForCalendar();
+
+  const dayBox = await flow.getDay('2027-06-10').boundingBox();
+
+  expect(dayBox?.width).toBeGreaterThanOrEqual(44);
+});

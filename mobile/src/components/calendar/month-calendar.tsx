@@ -1,12 +1,12 @@
-import { getDayStatus, type UnavailablePeriod } from '@zoji/core';
+import { DAYS_PER_WEEK, getDayStatus, type UnavailablePeriod } from '@zoji/core';
 import { createContext, useContext, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import useLatestCallback from 'use-latest-callback';
 
 import { Card } from '@/components/common/card';
 import { Text } from '@/components/common/text';
-import { spacing } from '@/constants/spacing';
+import { sizes, spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 
 import { CalendarDay, type DateRange } from './calendar-day';
@@ -14,6 +14,8 @@ import { CalendarHeader } from './calendar-header';
 import { CalendarLegend } from './calendar-legend';
 
 const MONDAY = 1;
+/** Below this window width, the screen's padding leaves a day narrower than a touch target. */
+const MIN_PADDED_WIDTH = DAYS_PER_WEEK * sizes.touchTarget + 2 * (spacing.lg + spacing.xs);
 const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 // The library memoizes its days and remounts them when `dayComponent` changes identity, so the
@@ -69,6 +71,7 @@ export function MonthCalendar({
   isDayEnabled = () => true,
 }: MonthCalendarProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < MIN_PADDED_WIDTH;
   const [page, setPage] = useState({ from: range?.from, month: range && getMonth(range.from) });
   // A selection made elsewhere, such as a suggested date, brings its month into view.
   if (range && range.from !== page.from) setPage({ from: range.from, month: getMonth(range.from) });
@@ -94,7 +97,7 @@ export function MonthCalendar({
   );
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.widenedCard]}>
       <CalendarHeader month={month} minMonth={minMonth} maxMonth={maxMonth} onChange={showMonth} />
       <DayRendererContext value={renderDay}>
         <Calendar
@@ -124,6 +127,7 @@ export function MonthCalendar({
 
 const styles = StyleSheet.create({
   card: { padding: spacing.xs, paddingBottom: spacing.sm, gap: spacing.xs },
+  widenedCard: { marginHorizontal: -spacing.md, paddingHorizontal: 0 },
   grid: { paddingLeft: 0, paddingRight: 0 },
   legend: { paddingVertical: spacing.xs },
 });
