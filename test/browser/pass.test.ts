@@ -133,3 +133,21 @@ test('a phone offline since before pickup does not report the pickup as missed',
   await expect(page.getByText('Offline — this is your saved pass')).toBeVisible();
   await expect(page.getByTestId('ticket')).toContainText('Booking confirmedPickup was');
 });
+
+test('a phone offline since before the return does not report the ride as overdue', async ({
+  page,
+  hub,
+  openApp,
+  network,
+}) => {
+  const { renter, createByPhase } = await createBookingScenarios(hub);
+  const booking = await createByPhase.picked_up();
+  await openApp(`/booking/${booking.id}`, { session: renter });
+  await expect.poll(() => readStorage(page)).toContain(booking.code);
+
+  await network.disconnectApi();
+  await page.clock.setSystemTime(Date.parse(booking.returnAt) + DAY_MS);
+  await page.reload();
+
+  await expect(page.getByTestId('ticket')).toContainText('On the roadWas due back');
+});

@@ -62,6 +62,13 @@ defineScreen('pass-offline', async (fixtures) => {
   await expect(page.getByText(t('bookings.pass.offline'))).toBeVisible();
 });
 
+defineScreen('pass-offline-after-return-time', async (fixtures) => {
+  const { page, network, t } = fixtures;
+  await openPass(fixtures, 'overdue');
+  await network.goOffline();
+  await expect(page.getByText(t('bookings.explanation.returnUnknown'))).toBeVisible();
+});
+
 defineScreen('pass-guest', async ({ page, openApp, t }) => {
   await openApp(`/booking/${crypto.randomUUID()}`);
   await expect(page.getByText(t('bookings.guest.passTitle'))).toBeVisible();

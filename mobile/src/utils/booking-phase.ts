@@ -47,7 +47,8 @@ export function getBookingPhase(
 
   const status = getEffectiveStatus(booking, now);
   if (status === 'cancelled' || status === 'expired') return getEndedPhase(booking, status);
+  // An offline copy may predate the pickup or the return, so it cannot show that either was missed.
+  if (isOffline) return status;
   if (isOverdue(booking, now)) return 'overdue';
-  // A phone that lost signal before the counter never learns that the pickup took place.
-  return isNoShow(booking, now) && !isOffline ? 'pickup_missed' : status;
+  return isNoShow(booking, now) ? 'pickup_missed' : status;
 }

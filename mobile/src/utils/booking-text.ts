@@ -1,4 +1,4 @@
-import { formatBookingCode, formatRupees, isNoShow } from '@zoji/core';
+import { formatBookingCode, formatRupees, isNoShow, isOverdue } from '@zoji/core';
 import type { Booking, Settings } from '@zoji/core/contract';
 
 import type { Translate, TranslationKey } from '@/locales';
@@ -40,7 +40,9 @@ export function formatBookingTiming(
         ? t('bookings.timing.pickupIn', { duration: formatDuration(untilPickupMs) })
         : t('bookings.timing.pickupNow');
     case 'picked_up':
-      return t('bookings.timing.returnIn', { duration: formatDuration(untilReturnMs) });
+      return isOverdue(booking, now)
+        ? t('bookings.timing.returnWas', { time: formatDateTime(booking.returnAt) })
+        : t('bookings.timing.returnIn', { duration: formatDuration(untilReturnMs) });
     case 'overdue':
       return t('bookings.timing.lateBy', { duration: formatDuration(untilReturnMs) });
     default:
@@ -69,7 +71,7 @@ function getExpiredExplanationKey(booking: Booking): TranslationKey {
 
 /** Why the booking is in its phase. Undefined while a live booking goes to plan. */
 export function formatBookingExplanation(
-  { booking, phase }: BookingState,
+  { booking, phase, now }: BookingState,
   t: Translate,
   isOffline: boolean,
 ): string | undefined {
@@ -77,6 +79,7 @@ export function formatBookingExplanation(
     held: 'bookings.explanation.held',
     confirming: `bookings.explanation.${isOffline ? 'confirmingOffline' : 'confirming'}`,
     pickup_missed: 'bookings.explanation.pickupMissed',
+    picked_up: isOverdue(booking, now) ? 'bookings.explanation.returnUnknown' : undefined,
     overdue: 'bookings.explanation.overdue',
     cancelled: getCancelledExplanationKey(booking),
     cancelled_by_hub: 'bookings.explanation.cancelledByHub',

@@ -42,6 +42,7 @@ export function BookingPass({ booking, onRefresh }: BookingPassProps): ReactNode
       header={
         <StackHeader
           title={t('bookings.title')}
+          fallbackHref="/bookings"
           trailing={isValidPass && <ShareTripButton booking={booking} hub={hub} />}
         />
       }

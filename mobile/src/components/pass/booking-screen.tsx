@@ -60,7 +60,7 @@ export function BookingScreen({ id }: { id: string }): ReactNode {
   }
   if (query.data) return <BookingPass booking={query.data} onRefresh={query.refetch} />;
   return (
-    <Screen header={<StackHeader title={t('bookings.title')} />}>
+    <Screen header={<StackHeader title={t('bookings.title')} fallbackHref="/bookings" />}>
       <MissingBooking query={query} />
     </Screen>
   );

@@ -51,6 +51,7 @@ export const bookings = {
     pickupNow: 'Ready for pickup now',
     pickupWas: 'Pickup was %{time}',
     returnIn: 'Due back in %{duration}',
+    returnWas: 'Was due back %{time}',
     lateBy: '%{duration} late',
   },
   explanation: {
@@ -61,6 +62,8 @@ export const bookings = {
       'We can’t check without a connection. If the payment went through, your booking is confirmed and the hub can find it by its code, %{code}.',
     pickupMissed: 'If you haven’t collected the bike yet, contact the hub before it is released.',
     overdue: 'Another rider may be waiting for this bike. Tell the hub when you’ll be back.',
+    returnUnknown:
+      'Already returned? This updates once you’re online. If not, tell the hub when you’ll be back.',
     returned: 'Thank you for riding with Zoji. Everything was settled at the counter.',
     cancelled: 'You cancelled this booking.',
     cancelledUnpaid: 'You released this hold. Any payment that still arrives is refunded in full.',
