@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page, ViewportSize } from '@playwright/test';
 
+import { withClient } from '../../../dev/server/prepare-database';
 import { expect, test as browserTest, type AppFixtures } from '../../browser/support/fixtures';
 
 export { expect };
@@ -21,9 +22,30 @@ export interface ScreenOptions {
 
 export type ScreenFixtures = AppFixtures & { page: Page };
 
-export const test = browserTest.extend<ScreenOptions>({
+export const test = browserTest.extend<ScreenOptions, { sampleCatalogueIds: string[] }>({
   screenshotViewports: [[], { option: true }],
   contextOptions: { reducedMotion: 'reduce' },
+
+  sampleCatalogueIds: [
+    async ({ server }, use) => {
+      const { rows } = await withClient(server.databaseUrl, (client) =>
+        client.query<{ id: string }>('SELECT id FROM vehicle UNION SELECT id FROM gear_item'),
+      );
+      await use(rows.map(({ id }) => id));
+    },
+    { scope: 'worker' },
+  ],
+  // A worker's scenes share one database, so the records that earlier scenes created are retired.
+  hub: async ({ hub, server, sampleCatalogueIds }, use) => {
+    await withClient(server.databaseUrl, async (client) => {
+      for (const table of ['vehicle', 'gear_item']) {
+        await client.query(`UPDATE ${table} SET active = false WHERE id <> ALL($1)`, [
+          sampleCatalogueIds,
+        ]);
+      }
+    });
+    await use(hub);
+  },
 });
 
 async function waitUntilSettled(page: Page) {
