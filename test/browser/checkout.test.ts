@@ -60,6 +60,28 @@ test('a 401 at Book leads through sign-in back to the same quote', async ({
   await expect(page.getByRole('dialog').getByRole('button', { name: 'Pay ₹1,460' })).toBeVisible();
 });
 
+test('a session that expires during a hold leads through sign-in back to that hold', async ({
+  page,
+  hub,
+  openApp,
+  guard,
+}) => {
+  guard.allowHttpStatus(401, 409);
+  const renter = await hub.createRenter();
+  const flow = await openQuote({ page, hub, openApp }, renter);
+  await flow.bookQuote();
+  await finishPayment(page, 'failed');
+  await expect(flow.getButton('Retry payment')).toBeVisible();
+
+  await renter.api.request('POST /auth/sign-out');
+  await page.reload();
+  await flow.getButton('Sign in').click();
+  await signIn(page, renter.user.phone);
+
+  await expect(flow.getButton('Pay advance')).toBeVisible();
+  await expect(flow.getText('just booked')).toBeHidden();
+});
+
 test('a successful payment confirms the booking, with its QR code, under Upcoming', async ({
   page,
   hub,

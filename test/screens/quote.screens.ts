@@ -74,6 +74,36 @@ defineScreen('quote-after-failed-payment', async (fixtures) => {
   await expect(flow.getButton(fixtures.t('quote.retryPayment'))).toBeVisible();
 });
 
+defineScreen('quote-signed-out-hold', async (fixtures) => {
+  const { page, hub, guard, t } = fixtures;
+  guard.allowHttpStatus(401, 409);
+  const renter = await hub.createRenter();
+  const { flow, dates } = await openSampleVehicle(fixtures, renter);
+  await flow.openQuote(...dates);
+  await flow.bookQuote();
+  await finishPayment(page, 'failed');
+  await expect(flow.getButton(t('quote.retryPayment'))).toBeVisible();
+  await renter.api.request('POST /auth/sign-out');
+  await page.reload();
+  await expect(flow.getText(t('quote.signedOut.message'))).toBeVisible();
+});
+
+for (const step of ['gear', 'quote']) {
+  defineScreen(`${step}-loading`, async (fixtures) => {
+    const { page, network, openApp } = fixtures;
+    const { flow, dates } = await openSampleVehicle(fixtures);
+    await flow.openGear(...dates);
+    // The skeleton shows only for a stored draft whose catalogue is not cached.
+    await page.addInitScript(() => {
+      const cacheKeys = Object.keys(localStorage).filter((key) => key.startsWith('zoji.query.'));
+      for (const key of cacheKeys) localStorage.removeItem(key);
+    });
+    await network.stallApi(/^\/gear/);
+    await openApp(`/booking/${step}`);
+    await expect(page.getByRole('progressbar')).toBeVisible();
+  });
+}
+
 defineScreen('quote-stale-dates', async (fixtures) => {
   const { page, hub, t } = fixtures;
   const { flow } = await openSampleQuote(fixtures);

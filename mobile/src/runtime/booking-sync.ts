@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { useMyBookings } from '@/api-client/bookings';
 import { usePolledBooking } from '@/hooks/use-polled-booking';
 import { setAwaitedPayment, useAwaitedPayment } from '@/services/awaited-payment';
-import { clearDraftForTrip } from '@/services/draft-store';
+import { clearDraftForTrip, setDraftHoldExpiry } from '@/services/draft-store';
 import { onSessionEnd } from '@/services/session';
 import { isPaymentAwaited } from '@/utils/booking-phase';
 
@@ -38,12 +38,23 @@ function useAwaitedPaymentSync(): void {
   useEffect(() => onSessionEnd(() => setAwaitedPayment(null)), []);
 }
 
+function useHoldSync(upcomingBookings: Booking[] | undefined): void {
+  const hold = upcomingBookings?.find(({ status }) => status === 'held');
+  const isLoaded = upcomingBookings !== undefined;
+  const holdExpiresAt = hold?.holdExpiresAt ?? null;
+  usePolledBooking(hold?.id);
+
+  useEffect(() => {
+    if (isLoaded) setDraftHoldExpiry(holdExpiresAt);
+  }, [isLoaded, holdExpiresAt]);
+}
+
 /** Follows the account's hold, payment and reminders, whichever screen is open. */
 export function BookingSync(): null {
   const upcomingBookings = usePrefetchedBookings('upcoming');
   const activeBookings = usePrefetchedBookings('active');
   usePrefetchedBookings('past');
-  usePolledBooking(upcomingBookings?.find(({ status }) => status === 'held')?.id);
+  useHoldSync(upcomingBookings);
   useAwaitedPaymentSync();
   useReminderSync(upcomingBookings, activeBookings);
 

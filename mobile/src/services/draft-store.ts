@@ -29,6 +29,8 @@ interface Draft {
   /** What Gear and Quote show. */
   trip: DraftTrip | null;
   checklist: Checklist;
+  /** The expiry of the account's hold. Unlike the booking itself, it outlives an expired session. */
+  holdExpiresAt: string | null;
 }
 
 interface DraftState extends Draft {
@@ -40,6 +42,7 @@ const EMPTY_DRAFT: Draft = {
   ride: null,
   trip: null,
   checklist: { hasLicence: false, hasPhotoId: false, isOfAge: false },
+  holdExpiresAt: null,
 };
 
 export const useDraft = create<DraftState>()(
@@ -81,6 +84,10 @@ export function setDraftChecklist(checklist: Checklist): void {
   useDraft.setState({ checklist });
 }
 
+export function setDraftHoldExpiry(holdExpiresAt: string | null): void {
+  useDraft.setState({ holdExpiresAt });
+}
+
 /** Makes an earlier trip, such as that of an expired hold, the draft again. */
 export function restoreDraft(trip: Trip): void {
   setDraftTrip(trip.vehicleId, getRidePeriod(trip));
@@ -89,7 +96,7 @@ export function restoreDraft(trip: Trip): void {
 
 /** Keeps the dates that Browse is filtered by. */
 export function discardDraftTrip(): void {
-  useDraft.setState(({ ride }) => ({ ...EMPTY_DRAFT, ride }));
+  useDraft.setState({ trip: null, checklist: EMPTY_DRAFT.checklist });
 }
 
 export function clearDraft(): void {

@@ -8,6 +8,7 @@ import type { LoadedDraft } from '@/components/draft/draft-trip-loader';
 import { estimateQuote } from '@/components/draft/estimate-quote';
 import { InvalidDatesFooter } from '@/components/draft/invalid-dates-footer';
 import { RefusalFooter } from '@/components/draft/refusal-footer';
+import { SignedOutHoldFooter, useHasSignedOutHold } from '@/components/draft/signed-out-hold';
 import { useDateError } from '@/components/draft/use-draft-ride';
 import { useTranslation } from '@/context/language-context';
 import { setDraftGear } from '@/services/draft-store';
@@ -19,6 +20,7 @@ export function GearFooter({ trip, ...rates }: LoadedDraft): ReactNode {
   const { t } = useTranslation();
   const ride = getRidePeriod(trip);
   const dateError = useDateError(ride);
+  const hasSignedOutHold = useHasSignedOutHold();
   if (dateError) {
     return <InvalidDatesFooter trip={trip} message={getDateErrorMessage(dateError, t)} />;
   }
@@ -27,6 +29,7 @@ export function GearFooter({ trip, ...rates }: LoadedDraft): ReactNode {
   const getAvailable = (gearItemId: string): number =>
     rates.gearItems.find(({ id }) => id === gearItemId)?.available ?? 0;
   if (trip.gear.some(({ gearItemId, qty }) => qty > getAvailable(gearItemId))) {
+    if (hasSignedOutHold) return <SignedOutHoldFooter />;
     return (
       <RefusalFooter
         message={t('gear.shortage')}

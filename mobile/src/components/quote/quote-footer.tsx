@@ -9,6 +9,7 @@ import type { LoadedDraft } from '@/components/draft/draft-trip-loader';
 import { InvalidDatesFooter } from '@/components/draft/invalid-dates-footer';
 import { openCalendar } from '@/components/draft/open-calendar';
 import { RefusalFooter } from '@/components/draft/refusal-footer';
+import { SignedOutHoldFooter, useHasSignedOutHold } from '@/components/draft/signed-out-hold';
 import { limitQuantities } from '@/components/gear/gear-selection';
 import { useTranslation } from '@/context/language-context';
 import { useErrorMessage } from '@/hooks/use-error-message';
@@ -61,7 +62,9 @@ export function QuoteFooter({
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const gateway = usePaymentGateway();
+  const hasSignedOutHold = useHasSignedOutHold();
 
+  if (hasSignedOutHold) return <SignedOutHoldFooter />;
   if (confirmedBooking) {
     return (
       <>

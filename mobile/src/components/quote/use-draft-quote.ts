@@ -62,7 +62,9 @@ export function useDraftQuote({ trip, ...rates }: LoadedDraft, bookError: unknow
     new ApiError('invalid_dates', {
       body: { code: 'invalid_dates', message: `Draft dates: ${dateError}`, reason: dateError },
     });
-  const refusal = (booking ? [bookError] : [dateRefusal, quoteError, bookError]).find(isRefusal);
+  // Until the account's bookings load after a sign-in, a conflict may be with its own hold.
+  const serverError = upcomingQuery.isLoading ? null : quoteError;
+  const refusal = (booking ? [bookError] : [dateRefusal, serverError, bookError]).find(isRefusal);
 
   return {
     quote: booking ?? refusal?.body?.quote ?? serverQuote ?? estimateQuote(rates, ride, trip.gear),

@@ -9,6 +9,7 @@ import { Button } from '@/components/common/button';
 import { Footer } from '@/components/common/footer';
 import { estimateQuote } from '@/components/draft/estimate-quote';
 import { RefusalFooter } from '@/components/draft/refusal-footer';
+import { SignedOutHoldFooter, useHasSignedOutHold } from '@/components/draft/signed-out-hold';
 import { useDateError } from '@/components/draft/use-draft-ride';
 import { useTranslation } from '@/context/language-context';
 import { setDraftRide, setDraftTrip, useDraft } from '@/services/draft-store';
@@ -36,6 +37,7 @@ export function VehicleFooter({
   const dateError = useDateError(useDraft((draft) => draft.ride));
   const { data: settings } = useSettings();
   const { data: gearItems = [] } = useGear();
+  const hasSignedOutHold = useHasSignedOutHold();
 
   if (!ride) {
     return (
@@ -57,6 +59,7 @@ export function VehicleFooter({
     };
     // The draft trip was available when it was chosen, so another booking has taken it since.
     const isDraftTrip = trip !== null && isSameTrip(trip, { ...trip, ...selection });
+    if (isDraftTrip && hasSignedOutHold) return <SignedOutHoldFooter />;
     return (
       <RefusalFooter
         message={t(isDraftTrip ? 'errors.api.vehicle_unavailable' : 'vehicle.taken.reason')}

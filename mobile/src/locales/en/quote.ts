@@ -50,6 +50,10 @@ export const quote = {
   unchecked: 'We couldn’t check this price just now. It is checked again when you book.',
   replacesHold: 'Booking this releases your hold on the %{model}.',
   booked: { message: 'You have booked this trip.', action: 'View booking' },
+  signedOut: {
+    title: 'Your bike is still held',
+    message: 'You were signed out. Sign in again to pay.',
+  },
   refusal: {
     seeAlternatives: 'See other options',
     chooseDates: 'Choose new dates',

@@ -2,18 +2,18 @@ import type { quote as english } from '../en/quote';
 
 export const quote: typeof english = {
   title: 'आपका कोटेशन',
-  subtitle: 'भुगतान से पहले हर शुल्क',
+  subtitle: 'भुगतान से पहले पूरा हिसाब',
   price: {
     rental: 'किराया',
     gst: 'GST %{percent}%',
     gstBase: 'किराए और %{gearTotal} के सामान पर',
     total: 'कुल',
-    advance: 'अभी एडवांस',
-    balance: 'पिकअप पर बाकी',
-    deposit: 'वापसी योग्य डिपॉज़िट, पिकअप पर',
+    advance: 'एडवांस अभी',
+    balance: 'बाकी पिकअप पर',
+    deposit: 'रिफ़ंडेबल डिपॉज़िट, पिकअप पर',
   },
   depositTerms:
-    'यह वापसी पर लौटा दिया जाता है। हब सिर्फ़ नुकसान या गुम सामान के लिए इसमें से रकम रख सकता है, और उसे लिखकर कारण बताना होगा।',
+    'बाइक लौटाने पर वापस मिलता है। कटौती सिर्फ़ नुकसान या गुम सामान पर होती है, लिखित कारण के साथ।',
   refund: {
     title: 'रद्द करने पर',
     amount: '%{amount} वापस',
@@ -52,6 +52,10 @@ export const quote: typeof english = {
   unchecked: 'अभी इस कीमत की जाँच नहीं हो सकी। बुक करते समय फिर जाँच होगी।',
   replacesHold: 'इसे बुक करने पर %{model} पर आपका होल्ड हट जाएगा।',
   booked: { message: 'आप यह ट्रिप बुक कर चुके हैं।', action: 'बुकिंग देखें' },
+  signedOut: {
+    title: 'आपकी बाइक अभी होल्ड पर है',
+    message: 'आप साइन आउट हो गए। भुगतान के लिए फिर साइन इन करें।',
+  },
   refusal: {
     seeAlternatives: 'दूसरे विकल्प देखें',
     chooseDates: 'नई तारीखें चुनें',
