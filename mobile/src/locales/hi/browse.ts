@@ -2,7 +2,7 @@ import type { browse as english } from '../en/browse';
 
 export const browse: typeof english = {
   title: 'चलो कश्मीर',
-  hubLine: '%{name} · %{hours} खुला',
+  hubLine: '%{name} · %{hours}',
   tagline: 'बाइक, स्कूटर और सामान',
   dates: {
     prompt: 'राइड कब करनी है?',
@@ -32,7 +32,7 @@ export const browse: typeof english = {
     action: 'सभी प्रकार दिखाएँ',
   },
   nothingFree: {
-    title: '%{dates} में कोई बाइक खाली नहीं',
+    title: '%{dates}: सभी बाइक बुक हैं',
     message: 'दूसरी तारीखें चुनें, या हर बाइक का कैलेंडर देखें।',
     changeDates: 'तारीखें बदलें',
     showAll: 'सभी बाइक देखें',

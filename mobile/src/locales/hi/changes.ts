@@ -67,12 +67,12 @@ export const changes: typeof english = {
   },
   renterAgrees: 'ग्राहक सहमत है',
   agreedAmounts: 'कुल %{total} और डिपॉज़िट %{deposit} पर',
-  tickToConfirm: 'पक्का करने के लिए ऊपर टिक करें।',
-  confirm: 'पक्का करें',
+  tickToConfirm: 'कन्फ़र्म करने के लिए ऊपर टिक करें।',
+  confirm: 'कन्फ़र्म करें',
   saved: 'बुकिंग बदल दी गई',
   final: {
     title: 'यह बुकिंग बदली नहीं जा सकती',
-    message: 'सिर्फ़ आने वाली पक्की बुकिंग या चल रही राइड बदली जा सकती है।',
+    message: 'सिर्फ़ आने वाली कन्फ़र्म बुकिंग या चल रही राइड बदली जा सकती है।',
     action: 'बुकिंग पर लौटें',
   },
   history: {

@@ -67,7 +67,7 @@ export const common: typeof english = {
     saved: 'ऑफ़लाइन — पिछली सेव की गई जानकारी दिख रही है',
     title: 'आप ऑफ़लाइन हैं',
     message: 'इंटरनेट मिलते ही यह लोड हो जाएगा।',
-    actionDisabled: 'आप ऑफ़लाइन हैं। आगे बढ़ने के लिए इंटरनेट से जुड़ें।',
+    actionDisabled: 'आप ऑफ़लाइन हैं। पहले इंटरनेट से जुड़ें।',
   },
   loadFailed: 'यह लोड नहीं हुआ',
   discard: {
