@@ -29,7 +29,7 @@ export function DeletionRefusal({ refusal, onOpenBooking }: DeletionRefusalProps
         <Card key={id}>
           <VehicleRow
             vehicle={vehicle}
-            subtitle={`${formatDateRange(pickupAt, returnAt)} · ${formatBookingCode(code)}`}
+            subtitle={`${formatDateRange(pickupAt, returnAt)}\n${formatBookingCode(code)}`}
             onPress={() => onOpenBooking(id)}
           />
         </Card>

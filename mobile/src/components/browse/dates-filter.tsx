@@ -11,6 +11,7 @@ import { radius, sizes, spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useTheme } from '@/context/theme-context';
 import { useFormat } from '@/hooks/use-format';
+import { useIsCompact } from '@/hooks/use-is-compact';
 
 import { DatesSheet } from './dates-sheet';
 
@@ -22,7 +23,8 @@ interface DatesFilterProps {
 export function DatesFilter({ ride, onChange }: DatesFilterProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDate, formatTime } = useFormat();
+  const { formatDate, formatShortDate, formatTime } = useFormat();
+  const formatDay = useIsCompact() ? formatShortDate : formatDate;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -33,9 +35,7 @@ export function DatesFilter({ ride, onChange }: DatesFilterProps): ReactNode {
         </View>
         <View style={styles.texts}>
           <Text weight="medium">
-            {ride
-              ? `${formatDate(ride.start)} – ${formatDate(ride.end)}`
-              : t('browse.dates.prompt')}
+            {ride ? `${formatDay(ride.start)} – ${formatDay(ride.end)}` : t('browse.dates.prompt')}
           </Text>
           <Text variant="caption" color="textSoft">
             {ride

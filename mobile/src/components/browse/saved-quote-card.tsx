@@ -9,12 +9,14 @@ import { VehicleRow } from '@/components/vehicle/vehicle-row';
 import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useFormat } from '@/hooks/use-format';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { discardDraftTrip, useDraft } from '@/services/draft-store';
 
 /** Offers the draft trip, unless its vehicle has been retired. */
 export function SavedQuoteCard(): ReactNode {
   const { t } = useTranslation();
   const { formatDateRange } = useFormat();
+  const separator = useIsCompact() ? '\n' : ' · ';
   const trip = useDraft((draft) => draft.trip);
   const vehicle = useVehicles().data?.find(({ id }) => id === trip?.vehicleId);
   if (!trip || !vehicle) return null;
@@ -25,7 +27,7 @@ export function SavedQuoteCard(): ReactNode {
         <VehicleRow
           vehicle={vehicle}
           title={t('browse.savedQuote.resume')}
-          subtitle={`${vehicle.model} · ${formatDateRange(trip.pickupAt, trip.returnAt)}`}
+          subtitle={[vehicle.model, formatDateRange(trip.pickupAt, trip.returnAt)].join(separator)}
           trailing={false}
           onPress={() => router.push('/booking/quote')}
         />

@@ -12,6 +12,7 @@ import { Text } from '@/components/common/text';
 import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useFormat } from '@/hooks/use-format';
+import { useIsCompact } from '@/hooks/use-is-compact';
 
 interface HandoverTimeFieldProps {
   kind: 'pickup' | 'return';
@@ -33,7 +34,8 @@ export function HandoverTimeField({
   isReadOnly = false,
 }: HandoverTimeFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatDateTime, formatLongDate } = useFormat();
+  const { formatDate, formatDateTime, formatLongDate, formatShortDate } = useFormat();
+  const formatDay = useIsCompact() ? formatShortDate : formatDate;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = t(`common.${kind}`);
 
@@ -63,7 +65,7 @@ export function HandoverTimeField({
         style={styles.tile}
       >
         <Text variant="caption" color="textSoft">
-          {label} · {formatDate(value)}
+          {label} · {formatDay(value)}
         </Text>
         <Row justify="space-between">
           <Text variant="subheading">{toHubTime(value)}</Text>

@@ -44,7 +44,7 @@ export function Banner({
       style={[styles.banner, { backgroundColor: colors[surface] }, style]}
     >
       <SurfaceContext value={surface}>
-        <Row gap="md">
+        <Row wrap gap="md" justify="flex-end">
           <Icon name={icon ?? TONE_ICONS[tone]} color={tones[tone].foreground} />
           <View style={styles.texts}>
             {title ? <Text weight="medium">{title}</Text> : null}
@@ -67,5 +67,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radius.lg,
   },
-  texts: { flex: 1 },
+  // With less room than this basis, the trailing control moves to its own line.
+  texts: { flexGrow: 1, flexBasis: 150 },
 });

@@ -8,7 +8,8 @@ import { StateIllustration } from './state-illustration';
 import { Text } from './text';
 
 interface EmptyStateProps {
-  icon: IconName;
+  /** Without it, there is no illustration. */
+  icon?: IconName;
   title: string;
   message?: string;
   /** Buttons for what to do next. */
@@ -18,7 +19,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
-      <StateIllustration icon={icon} />
+      {icon && <StateIllustration icon={icon} />}
       <View aria-live="polite" style={styles.texts}>
         <Text variant="heading" role="heading" aria-level={2} align="center">
           {title}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useTranslation } from '@/context/language-context';
 import { useErrorMessage } from '@/hooks/use-error-message';
@@ -6,6 +7,9 @@ import { useIsOffline } from '@/hooks/use-is-offline';
 
 import { Button } from './button';
 import { EmptyState } from './empty-state';
+
+/** In a shorter window, the illustration would push Retry out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 700;
 
 interface ErrorStateProps {
   error: unknown;
@@ -17,26 +21,20 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
-
-  if (isOffline) {
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        title={t('common.offline.title')}
-        message={t('common.offline.message')}
-      >
-        <Button title={t('common.retry')} variant="outline" onPress={onRetry} />
-      </EmptyState>
-    );
-  }
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
+  const icon = isOffline ? 'cloud-off-outline' : 'alert-outline';
 
   return (
     <EmptyState
-      icon="alert-outline"
-      title={t('common.loadFailed')}
-      message={getErrorMessage(error)}
+      icon={hasIllustration ? icon : undefined}
+      title={t(isOffline ? 'common.offline.title' : 'common.loadFailed')}
+      message={isOffline ? t('common.offline.message') : getErrorMessage(error)}
     >
-      <Button title={t('common.retry')} onPress={onRetry} />
+      <Button
+        title={t('common.retry')}
+        variant={isOffline ? 'outline' : 'primary'}
+        onPress={onRetry}
+      />
     </EmptyState>
   );
 }

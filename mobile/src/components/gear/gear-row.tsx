@@ -12,6 +12,7 @@ import { Text } from '@/components/common/text';
 import { radius, spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useTheme } from '@/context/theme-context';
+import { useIsCompact } from '@/hooks/use-is-compact';
 
 const LOW_STOCK_THRESHOLD = 3;
 /** With less room than this, times the font scale, the stepper moves to its own line. */
@@ -39,6 +40,8 @@ export const GearRow = memo(function GearRow({
   const parentSurface = useContext(SurfaceContext);
   const { available, dayRate } = item;
   const isSelected = qty > 0;
+  // The open stepper takes the icon's width, so that a long name is not split inside a word.
+  const isIconHidden = useIsCompact() && isSelected;
   const isUnavailable = available === 0;
   const isStockShown = isStockChecked && available <= Math.max(qty, LOW_STOCK_THRESHOLD);
   const nameColor = isUnavailable ? 'textSoft' : 'text';
@@ -52,7 +55,9 @@ export const GearRow = memo(function GearRow({
         testID={`gear-${item.name}`}
         style={[styles.row, isSelected && { backgroundColor: colors.tint }]}
       >
-        <IconTile icon={<GearIcon icon={item.icon} size={28} color={colors[nameColor]} />} />
+        {!isIconHidden && (
+          <IconTile icon={<GearIcon icon={item.icon} size={28} color={colors[nameColor]} />} />
+        )}
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text weight="medium" color={nameColor}>
             {item.name}

@@ -7,9 +7,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { bookingKeys } from '@/api-client/booking-cache';
 import { useMyBookings } from '@/api-client/bookings';
+import { CardSkeleton } from '@/components/common/card-skeleton';
 import { PagedList } from '@/components/common/paged-list';
 import { QueryState } from '@/components/common/query-view';
 import { Skeleton } from '@/components/common/skeleton';
+import { PHOTO_ASPECT_RATIO } from '@/components/vehicle/vehicle-photo';
 import { spacing } from '@/constants/spacing';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 
@@ -37,7 +39,11 @@ export function BookingList({ tab }: { tab: BookingTab }): ReactNode {
   useFocusEffect(useCallback(() => void refreshLists(), [refreshLists]));
 
   const BookingCard = tab === 'past' ? PastBookingCard : LiveBookingCard;
-  const skeleton = <Skeleton height={tab === 'past' ? 112 : 380} radius="card" />;
+  const skeleton = (
+    <CardSkeleton lineCount={3}>
+      {tab !== 'past' && <Skeleton aspectRatio={PHOTO_ASPECT_RATIO} radius="lg" />}
+    </CardSkeleton>
+  );
 
   if (!query.data?.length) {
     return (

@@ -1,10 +1,12 @@
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { isRecordMissing } from '@/api-client/api-error';
 import { Button } from '@/components/common/button';
+import { CardSkeleton } from '@/components/common/card-skeleton';
 import { EmptyState } from '@/components/common/empty-state';
 import { QueryState } from '@/components/common/query-view';
+import { Row } from '@/components/common/row';
 import { Screen } from '@/components/common/screen';
 import { Skeleton } from '@/components/common/skeleton';
 import { StackHeader } from '@/components/common/stack-header';
@@ -17,8 +19,13 @@ import { BookingPass } from './booking-pass';
 
 const SKELETON = (
   <>
-    <Skeleton height={480} radius="card" />
-    <Skeleton height={160} radius="card" />
+    <CardSkeleton lineCount={3}>
+      <Skeleton height={72} radius="lg" />
+      <Row justify="center">
+        <Skeleton width={200} height={200} radius="lg" />
+      </Row>
+    </CardSkeleton>
+    <CardSkeleton lineCount={4} />
   </>
 );
 
@@ -44,7 +51,9 @@ function MissingBooking({ query }: { query: ReturnType<typeof usePolledBooking> 
         icon="ticket-outline"
         title={t('bookings.notFound.title')}
         message={t('bookings.notFound.message')}
-      />
+      >
+        <Button title={t('common.tabs.bookings')} onPress={() => router.dismissTo('/bookings')} />
+      </EmptyState>
     );
   }
   return <QueryState query={query} skeleton={SKELETON} />;

@@ -36,10 +36,10 @@ export function Ticket({
     <Card padded={false} testID="ticket">
       <TicketHeader {...state} />
       <View style={styles.body}>
-        {explanation && <Text color="textSoft">{explanation}</Text>}
         {phase === 'held' && hasFailedPayment(booking) && <PaymentFailedBanner />}
-        {(phase === 'held' || isPolling) && <HoldCountdown booking={booking} />}
         {isPolling && <PaymentDelayedBanner booking={booking} now={now} />}
+        {explanation && <Text color="textSoft">{explanation}</Text>}
+        {(phase === 'held' || isPolling) && <HoldCountdown booking={booking} />}
         {booking.endNote ? (
           <Banner
             icon="message-text-outline"

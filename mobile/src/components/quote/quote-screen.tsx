@@ -5,6 +5,7 @@ import { View, type ScrollView } from 'react-native';
 
 import { HubNotice } from '@/components/browse/hub-notice';
 import { Banner } from '@/components/common/banner';
+import { CardSkeleton } from '@/components/common/card-skeleton';
 import { OfflineBanner } from '@/components/common/offline-banner';
 import { Screen } from '@/components/common/screen';
 import { Skeleton } from '@/components/common/skeleton';
@@ -31,9 +32,11 @@ import { useTripBooking } from './use-trip-booking';
 function QuoteSkeleton(): ReactNode {
   return (
     <>
-      <Skeleton height={136} radius="card" />
-      <Skeleton height={320} radius="card" />
-      <Skeleton height={112} radius="card" />
+      <CardSkeleton lineCount={1}>
+        <Skeleton width={80} height={50} radius="md" />
+      </CardSkeleton>
+      <CardSkeleton lineCount={8} />
+      <CardSkeleton lineCount={3} />
     </>
   );
 }

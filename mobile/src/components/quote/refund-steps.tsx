@@ -6,7 +6,7 @@ import {
   type RefundRule,
 } from '@zoji/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/common/card';
 import { Row } from '@/components/common/row';
@@ -19,6 +19,8 @@ import { useFormat } from '@/hooks/use-format';
 import { useServerNow } from '@/hooks/use-server-now';
 
 const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
+/** Scaled with the text size. Three steps of this width fit on one line of a small phone. */
+const MIN_STEP_WIDTH = 80;
 const RULE_COLORS: Record<RefundRule, ColorName> = { full: 'good', half: 'accent', none: 'line' };
 
 /** The refund tiers of a quote or booking that have not passed. */
@@ -26,6 +28,7 @@ export function RefundSteps({ quote }: { quote: RefundInput }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatShortDateTime } = useFormat();
+  const flexBasis = MIN_STEP_WIDTH * useWindowDimensions().fontScale;
   const tiers = listRefundTiers(quote, useServerNow(CLOCK_INTERVAL_MS));
   const finalCaption =
     tiers.length > 1
@@ -37,9 +40,9 @@ export function RefundSteps({ quote }: { quote: RefundInput }): ReactNode {
       <Text weight="medium" role="heading" aria-level={2}>
         {t('quote.refund.title')}
       </Text>
-      <Row wrap gap="xs" align="flex-start">
+      <Row wrap align="flex-start">
         {tiers.map(({ rule, refund, until }) => (
-          <View key={rule} accessible style={styles.step}>
+          <View key={rule} accessible style={[styles.step, until !== null && { flexBasis }]}>
             <View style={[styles.bar, { backgroundColor: colors[RULE_COLORS[rule]] }]} />
             <Text variant="label" weight="medium">
               {rule === 'none'

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useSettings } from '@/api-client/settings';
 import { Card } from '@/components/common/card';
+import { CardSkeleton } from '@/components/common/card-skeleton';
 import { ListRow } from '@/components/common/list-row';
 import { OfflineBanner } from '@/components/common/offline-banner';
 import { QueryView } from '@/components/common/query-view';
@@ -19,9 +20,11 @@ import { LatestMessageCard } from './latest-message-card';
 
 const SKELETON = (
   <>
-    <Skeleton height={320} radius="card" />
+    <CardSkeleton lineCount={4}>
+      <Skeleton height={128} radius="lg" />
+    </CardSkeleton>
     <Skeleton width="40%" height={24} />
-    <Skeleton height={240} radius="card" />
+    <CardSkeleton lineCount={6} />
   </>
 );
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { isRecordMissing } from '@/api-client/api-error';
 import { useVehicle } from '@/api-client/vehicles';
+import { CalendarSkeleton } from '@/components/changes/editor-skeletons';
 import { QueryState } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { Skeleton } from '@/components/common/skeleton';
@@ -17,7 +18,7 @@ function VehicleSkeleton(): ReactNode {
       <Skeleton aspectRatio={PHOTO_ASPECT_RATIO} radius="card" />
       <Skeleton width="55%" height={28} />
       <Skeleton width="80%" />
-      <Skeleton height={320} radius="card" />
+      <CalendarSkeleton />
     </>
   );
 }

@@ -1,13 +1,12 @@
 import type { Vehicle } from '@zoji/core/contract';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/icon';
 import { Row } from '@/components/common/row';
 import { Text } from '@/components/common/text';
 import { useTranslation } from '@/context/language-context';
-
-const MIN_SINGLE_ROW_WIDTH = 375;
+import { useIsCompact } from '@/hooks/use-is-compact';
 
 const SPECS = [
   { field: 'engineCc', icon: 'engine-outline' },
@@ -22,8 +21,7 @@ export const VehicleSpecs = memo(function VehicleSpecs({
   vehicle: Vehicle;
 }): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const hasTwoColumns = width < MIN_SINGLE_ROW_WIDTH * fontScale;
+  const hasTwoColumns = useIsCompact();
   const knownSpecs = SPECS.flatMap((spec) => {
     const value = vehicle[spec.field];
     return value === null ? [] : [{ ...spec, value }];
