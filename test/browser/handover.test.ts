@@ -17,6 +17,15 @@ test('a pickup with no choices made marks each missing one', async ({ page, hub,
   await expect(page.getByText('Choose one', { exact: true })).toHaveCount(4);
 });
 
+test('a missing payment method is scrolled into view', async ({ page, hub, openApp }) => {
+  const { staff, booking } = await createDuePickup(hub);
+  await openApp(`/staff/pickup/${booking.id}`, { session: staff });
+  await chooseOption(page, 'Licence seen', 'Geared');
+  await chooseOption(page, 'Photo ID seen', 'Passport');
+  await page.getByRole('button', { name: 'Mark picked up' }).click();
+  await expect(page.getByRole('radiogroup', { name: 'Deposit paid by' })).toBeInViewport();
+});
+
 test('a gearless licence is refused for a motorcycle as soon as it is chosen', async ({
   page,
   hub,

@@ -2,6 +2,7 @@ import type { GearLine } from '@zoji/core/contract';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
+import { Banner } from '@/components/common/banner';
 import { Card } from '@/components/common/card';
 import { SectionTitle } from '@/components/common/section-title';
 import { Stepper } from '@/components/common/stepper';
@@ -14,6 +15,7 @@ export function GearCheckIn({ lines }: { lines: readonly GearLine[] }): ReactNod
   const { t } = useTranslation();
   const { field } = useController<ReturnValues, 'missingGear'>({ name: 'missingGear' });
   if (lines.length === 0) return null;
+  const hasMissingGear = Object.values(field.value).some((qty) => qty > 0);
 
   return (
     <Card>
@@ -43,6 +45,7 @@ export function GearCheckIn({ lines }: { lines: readonly GearLine[] }): ReactNod
           />
         );
       })}
+      {hasMissingGear && <Banner tone="warn" message={t('counter.return.missingHint')} />}
     </Card>
   );
 }

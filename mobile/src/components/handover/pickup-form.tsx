@@ -4,7 +4,7 @@ import { type Booking, type ErrorBody, getFieldErrorCode } from '@zoji/core/cont
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ApiError } from '@/api-client/api-error';
 import { type BookingMutation, type PickupBody, usePickupRefusal } from '@/api-client/counter';
@@ -28,6 +28,7 @@ import { DocumentCheckCard } from './document-check-card';
 import { HandoverHeader } from './handover-header';
 import { createPickupSchema } from './handover-schemas';
 import { SubmitFooter } from './submit-footer';
+import { useSectionScroll } from './use-section-scroll';
 
 function RefusalBanner({ booking, refusal }: { booking: Booking; refusal: ErrorBody }): ReactNode {
   const { t } = useTranslation();
@@ -64,17 +65,24 @@ export function PickupForm({ booking, mutation }: PickupFormProps): ReactNode {
     defaultValues: { odometerKm: '', fuelPercent: null, existingMarks: '' },
   });
   const { discardSheet } = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
-  const submitPickup = form.handleSubmit((values) =>
-    mutation.mutate({
-      ...values,
-      balanceCollected: booking.balance,
-      depositCollected: booking.deposit,
-    }),
+  const { scrollRef, measureSection, scrollToEdge } = useSectionScroll();
+  const submitPickup = form.handleSubmit(
+    (values) =>
+      mutation.mutate({
+        ...values,
+        balanceCollected: booking.balance,
+        depositCollected: booking.deposit,
+      }),
+    (errors) => {
+      if (errors.licenceCategory || errors.idType) scrollToEdge('top');
+      else if (errors.balanceMethod || errors.depositMethod) scrollToEdge('bottom');
+    },
   );
 
   return (
     <FormProvider {...form}>
       <Screen
+        scrollRef={scrollRef}
         header={<HandoverHeader title={t('common.pickup')} booking={booking} />}
         footer={
           <SubmitFooter
@@ -89,7 +97,9 @@ export function PickupForm({ booking, mutation }: PickupFormProps): ReactNode {
       >
         {refusal && <RefusalBanner booking={booking} refusal={refusal} />}
         <RideCard booking={booking} />
-        <DocumentCheckCard booking={booking} />
+        <View onLayout={measureSection}>
+          <DocumentCheckCard booking={booking} />
+        </View>
         <Card style={styles.card}>
           <CollectionField
             name="balanceMethod"

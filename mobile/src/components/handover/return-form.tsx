@@ -24,6 +24,7 @@ import { GearCheckIn } from './gear-check-in';
 import { HandoverHeader } from './handover-header';
 import { createReturnSchema } from './handover-schemas';
 import { SubmitFooter } from './submit-footer';
+import { useSectionScroll } from './use-section-scroll';
 
 /** A return within this time of the booked one is described as on time. */
 const ON_TIME_WINDOW_MS = 3 * HOUR_MS;
@@ -69,22 +70,28 @@ export function ReturnForm({ booking, pickupRecord, mutation }: ReturnFormProps)
   });
   const { discardSheet } = useDiscardGuard(form.formState.isDirty);
   const typedDeposit = useWatch({ control: form.control, name: 'depositReturned' });
+  const { scrollRef, measureSection, scrollToEdge } = useSectionScroll();
 
-  const submitReturn = form.handleSubmit(({ missingGear, extensionMethod, ...values }) =>
-    mutation.mutate({
-      ...values,
-      extensionCollected: extensionDue,
-      extensionMethod: extensionMethod ?? undefined,
-      gear: booking.gear.map(({ gearItemId, qty }) => ({
-        gearItemId,
-        qty: qty - (missingGear[gearItemId] ?? 0),
-      })),
-    }),
+  const submitReturn = form.handleSubmit(
+    ({ missingGear, extensionMethod, ...values }) =>
+      mutation.mutate({
+        ...values,
+        extensionCollected: extensionDue,
+        extensionMethod: extensionMethod ?? undefined,
+        gear: booking.gear.map(({ gearItemId, qty }) => ({
+          gearItemId,
+          qty: qty - (missingGear[gearItemId] ?? 0),
+        })),
+      }),
+    (errors) => {
+      if (errors.extensionMethod) scrollToEdge('top');
+    },
   );
 
   return (
     <FormProvider {...form}>
       <Screen
+        scrollRef={scrollRef}
         header={<HandoverHeader title={t('common.return')} booking={booking} />}
         footer={
           <SubmitFooter
@@ -99,7 +106,7 @@ export function ReturnForm({ booking, pickupRecord, mutation }: ReturnFormProps)
         <ReturnTiming booking={booking} />
         <RideCard booking={booking} />
         {extensionDue > 0 && (
-          <Card fill="tint">
+          <Card fill="tint" onLayout={measureSection}>
             <CollectionField
               name="extensionMethod"
               label={t('counter.return.extension')}
