@@ -16,7 +16,7 @@ export const timeline = {
     returned: 'Returned',
     block: 'Blocked',
   },
-  buffer: 'Service buffer',
+  buffer: 'Service day',
   gap: {
     label: '%{vehicle}, %{date}: book or block',
     book: 'Book from this day',

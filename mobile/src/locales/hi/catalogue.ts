@@ -5,11 +5,11 @@ export const catalogue: typeof english = {
   retired: 'किराये से हटाया गया',
   duplicate: 'कॉपी बनाएँ',
   back: 'वापस जाएँ',
-  noMatch: { title: 'कुछ नहीं मिला', message: 'वर्तनी जाँचें, या कम अक्षर लिखकर देखें।', action: 'सब दिखाएँ' },
+  noMatch: { title: 'कुछ नहीं मिला', message: 'स्पेलिंग जाँचें, या कम अक्षर लिखकर देखें।', action: 'सब दिखाएँ' },
   form: {
     invalidNumber: 'कोई संख्या लिखें',
     invalidInteger: 'पूरी संख्या लिखें',
-    hasErrors: 'चिह्नित जानकारी जाँचें।',
+    hasErrors: 'लाल निशान वाली जानकारी जाँचें।',
     added: '%{name} को जोड़ दिया गया',
     saved: 'बदलाव सेव हो गए',
   },
@@ -56,7 +56,7 @@ export const catalogue: typeof english = {
     deposit: 'वापस मिलने वाला डिपॉज़िट',
     papers: 'कागज़ात कब तक मान्य',
     papersHint:
-      '“आज” टैब %{days} दिन पहले चेताता है। वापसी से पहले कोई कागज़ खत्म हो रहा हो तो बाइक नहीं दी जाती।',
+      '“आज” टैब %{days} दिन पहले याद दिलाता है। वापसी से पहले कोई कागज़ खत्म हो रहा हो तो बाइक नहीं दी जाती।',
     specs: 'तकनीकी जानकारी',
     spec: { engineCc: 'इंजन', seatHeightMm: 'सीट की ऊँचाई', tankLitres: 'ईंधन टंकी', weightKg: 'वज़न' },
     unit: { engineCc: 'सीसी', seatHeightMm: 'मिमी', tankLitres: 'ली', weightKg: 'किग्रा' },

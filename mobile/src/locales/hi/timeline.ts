@@ -9,11 +9,11 @@ export const timeline: typeof english = {
   closeSearch: 'खोज बंद करें',
   vehicleCount: { one: '%{count} वाहन', other: '%{count} वाहन' },
   legend: 'संकेत',
-  outdated: 'रीफ़्रेश नहीं हुआ। यह जानकारी पुरानी हो सकती है।',
+  outdated: 'रिफ़्रेश नहीं हो सका। यह जानकारी पुरानी हो सकती है।',
   kind: {
     confirmed: 'बुक',
     picked_up: 'राइड पर',
-    overdue: 'वापसी में देर',
+    overdue: 'वापसी में देरी',
     held: 'होल्ड पर',
     returned: 'लौट आई',
     block: 'ब्लॉक',

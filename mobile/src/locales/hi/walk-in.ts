@@ -18,8 +18,8 @@ export const walkIn: typeof english = {
   phone: 'मोबाइल नंबर',
   phoneHint: 'विदेशी नंबर को + और देश के कोड से शुरू करें।',
   dateOfBirth: 'जन्म तिथि',
-  advanceMethod: 'एडवांस का माध्यम',
+  advanceMethod: 'एडवांस कैसे मिला',
   advanceCaption: 'एडवांस अभी लें',
-  confirm: 'बुकिंग पक्की करें',
+  confirm: 'कन्फ़र्म करें',
   booked: 'बुकिंग हो गई और एडवांस दर्ज हो गया',
 };
