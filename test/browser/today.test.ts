@@ -55,7 +55,10 @@ test('a search by plate opens the pickup that is due', async ({ page, hub, openA
   const { staff, booking } = await createDuePickup(hub);
   await openApp('/today', { session: staff });
   await page.getByRole('searchbox').fill(booking.vehicle.plate.toLowerCase());
-  await page.getByTestId('search-results').getByRole('button').click();
+  await page
+    .getByTestId('search-results')
+    .getByRole('button', { name: booking.vehicle.plate })
+    .click();
   await expect(page.getByRole('button', { name: 'Mark picked up' })).toBeVisible();
 });
 

@@ -69,7 +69,7 @@ export function VehicleOptionCard({
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
-  photo: { width: 96, borderRadius: radius.md },
+  photo: { width: 80, borderRadius: radius.md },
   texts: { flex: 1 },
   prices: { paddingHorizontal: spacing.xs, rowGap: 0 },
   priceNote: { flexGrow: 1 },

@@ -8,6 +8,7 @@ import { Footer } from '@/components/common/footer';
 import { QueryView } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { StackHeader } from '@/components/common/stack-header';
+import { useHasColumns } from '@/components/counter/columns';
 import { useTranslation } from '@/context/language-context';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useServerNow } from '@/hooks/use-server-now';
@@ -21,6 +22,7 @@ import { ReportView } from './report-view';
 export function MoneyScreen(): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const hasColumns = useHasColumns();
   const today = toHubDate(useServerNow(MINUTE_MS));
   const [unit, setUnit] = useState<ReportPeriod['unit']>('day');
   // Null follows `today`, which changes at midnight and when the server's time first arrives.
@@ -39,6 +41,7 @@ export function MoneyScreen(): ReactNode {
 
   return (
     <Screen
+      wide={hasColumns}
       header={<StackHeader title={t('money.title')} fallbackHref="/today" />}
       footer={
         <Footer note={isOffline ? t('common.offline.actionDisabled') : undefined}>

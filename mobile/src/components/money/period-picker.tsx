@@ -10,6 +10,7 @@ import { Row } from '@/components/common/row';
 import { SegmentedControl } from '@/components/common/segmented-control';
 import { Text } from '@/components/common/text';
 import { Touchable } from '@/components/common/touchable';
+import { Columns } from '@/components/counter/columns';
 import { sizes, spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useFormat } from '@/hooks/use-format';
@@ -41,40 +42,46 @@ export function PeriodPicker({ period, today, onChange }: PeriodPickerProps): Re
 
   return (
     <>
-      <SegmentedControl
-        label={t('money.period.label')}
-        options={[
-          { value: 'day', label: t('money.period.day') },
-          { value: 'month', label: t('money.period.month') },
-        ]}
-        value={unit}
-        onChange={(selectedUnit) => onChange({ unit: selectedUnit, date })}
+      <Columns
+        start={
+          <SegmentedControl
+            label={t('money.period.label')}
+            options={[
+              { value: 'day', label: t('money.period.day') },
+              { value: 'month', label: t('money.period.month') },
+            ]}
+            value={unit}
+            onChange={(selectedUnit) => onChange({ unit: selectedUnit, date })}
+          />
+        }
+        end={
+          <Row style={styles.pager}>
+            <IconButton
+              icon="chevron-left"
+              variant="outline"
+              label={t(`money.period.previous.${unit}`)}
+              onPress={() => onChange(shiftPeriod(period, -1, today))}
+            />
+            <Touchable
+              testID="money-period"
+              onPress={() => setIsCalendarOpen(true)}
+              style={styles.titleButton}
+            >
+              <Text variant="subheading" align="center" aria-live="polite" style={styles.title}>
+                {unit === 'day' ? dayTitle : formatMonth(date)}
+              </Text>
+              <Icon name="chevron-down" color="textSoft" />
+            </Touchable>
+            <IconButton
+              icon="chevron-right"
+              variant="outline"
+              label={t(`money.period.next.${unit}`)}
+              disabled={getPeriodRange(period).to >= today}
+              onPress={() => onChange(shiftPeriod(period, 1, today))}
+            />
+          </Row>
+        }
       />
-      <Row>
-        <IconButton
-          icon="chevron-left"
-          variant="outline"
-          label={t(`money.period.previous.${unit}`)}
-          onPress={() => onChange(shiftPeriod(period, -1, today))}
-        />
-        <Touchable
-          testID="money-period"
-          onPress={() => setIsCalendarOpen(true)}
-          style={styles.titleButton}
-        >
-          <Text variant="subheading" align="center" aria-live="polite" style={styles.title}>
-            {unit === 'day' ? dayTitle : formatMonth(date)}
-          </Text>
-          <Icon name="chevron-down" color="textSoft" />
-        </Touchable>
-        <IconButton
-          icon="chevron-right"
-          variant="outline"
-          label={t(`money.period.next.${unit}`)}
-          disabled={getPeriodRange(period).to >= today}
-          onPress={() => onChange(shiftPeriod(period, 1, today))}
-        />
-      </Row>
       <BottomSheet
         visible={isCalendarOpen}
         title={t('money.period.goTo')}
@@ -96,6 +103,7 @@ export function PeriodPicker({ period, today, onChange }: PeriodPickerProps): Re
 }
 
 const styles = StyleSheet.create({
+  pager: { flexGrow: 1 },
   titleButton: {
     flex: 1,
     flexDirection: 'row',

@@ -5,6 +5,7 @@ import { AmountRow } from '@/components/common/amount-row';
 import { Card } from '@/components/common/card';
 import { Divider } from '@/components/common/divider';
 import { EmptyState } from '@/components/common/empty-state';
+import { Columns } from '@/components/counter/columns';
 import { useTranslation } from '@/context/language-context';
 
 import { CashFlowRows, listNonZeroFields, TAKINGS_FIELDS } from './cash-flow-rows';
@@ -19,59 +20,59 @@ interface SectionProps {
   unit: ReportPeriod['unit'];
 }
 
-function Movements({ report, unit }: SectionProps): ReactNode {
+function Takings({ report: { total, days }, unit }: SectionProps): ReactNode {
   const { t } = useTranslation();
-  const { total, byMethod, kept, days } = report;
-
-  if (listNonZeroFields(total).length === 0 && kept.total === 0) {
-    return (
-      <Card>
-        <EmptyState
-          icon="wallet-outline"
-          title={t('money.empty.title')}
-          message={t(`money.empty.${unit}`)}
-        />
-      </Card>
-    );
-  }
   return (
-    <>
-      <FigureCard
-        large
-        testID="money-takings"
-        icon="chart-line"
-        title={t('money.takings.title')}
-        amount={total.takings}
-        definition={t('money.takings.definition')}
-      >
-        {unit === 'month' && <DailyChart days={days} />}
-        <Divider />
-        <CashFlowRows cashFlow={total} fields={TAKINGS_FIELDS} />
-      </FigureCard>
-      <FigureCard
-        fill="tint"
-        testID="money-drawer"
-        icon="cash-register"
-        title={t('money.drawer.title')}
-        amount={byMethod.cash.net}
-        definition={t('money.drawer.definition')}
-      >
-        <CashFlowRows cashFlow={byMethod.cash} />
-      </FigureCard>
-      <MethodList report={report} />
-      <FigureCard
-        testID="money-kept"
-        icon="hand-coin-outline"
-        title={t('money.kept.title')}
-        amount={kept.total}
-        definition={t('money.kept.definition')}
-      >
-        <Divider />
-        <AmountRow label={t('money.kept.cancellations')} amount={kept.cancellations} />
-        <AmountRow label={t('money.kept.noShows')} amount={kept.noShows} />
-        <AmountRow label={t('money.kept.deposits')} amount={kept.deposits} />
-      </FigureCard>
-    </>
+    <FigureCard
+      large
+      testID="money-takings"
+      icon="chart-line"
+      title={t('money.takings.title')}
+      amount={total.takings}
+      definition={t('money.takings.definition')}
+    >
+      {unit === 'month' && <DailyChart days={days} />}
+      <Divider />
+      <CashFlowRows cashFlow={total} fields={TAKINGS_FIELDS} />
+    </FigureCard>
+  );
+}
+
+function Drawer({ byMethod }: Pick<MoneyReport, 'byMethod'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FigureCard
+      fill="tint"
+      testID="money-drawer"
+      icon="cash-register"
+      title={t('money.drawer.title')}
+      amount={byMethod.cash.net}
+      definition={t('money.drawer.definition')}
+    >
+      <CashFlowRows cashFlow={byMethod.cash} />
+    </FigureCard>
+  );
+}
+
+function AmountsKept({ kept }: Pick<MoneyReport, 'kept'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FigureCard
+      testID="money-kept"
+      icon="hand-coin-outline"
+      title={t('money.kept.title')}
+      amount={kept.total}
+      definition={t('money.kept.definition')}
+    >
+      {kept.total !== 0 && (
+        <>
+          <Divider />
+          <AmountRow label={t('money.kept.cancellations')} amount={kept.cancellations} />
+          <AmountRow label={t('money.kept.noShows')} amount={kept.noShows} />
+          <AmountRow label={t('money.kept.deposits')} amount={kept.deposits} />
+        </>
+      )}
+    </FigureCard>
   );
 }
 
@@ -102,10 +103,8 @@ export function ReportView({
 }: SectionProps & { isCurrent: boolean }): ReactNode {
   const { t } = useTranslation();
   const { amount, count } = report.depositsHeld;
-
-  return (
+  const balances = (
     <>
-      <Movements report={report} unit={unit} />
       <FigureCard
         testID="money-deposits-held"
         icon="shield-lock-outline"
@@ -114,7 +113,46 @@ export function ReportView({
         definition={t(count === 0 ? 'money.held.none' : 'money.held.definition', { count })}
       />
       <RefundsOwed {...report.refundsOwed} />
-      <VehicleChart report={report} />
     </>
+  );
+
+  if (listNonZeroFields(report.total).length === 0 && report.kept.total === 0) {
+    return (
+      <Columns
+        start={
+          <Card>
+            <EmptyState
+              icon="wallet-outline"
+              title={t('money.empty.title')}
+              message={t(`money.empty.${unit}`)}
+            />
+          </Card>
+        }
+        end={
+          <>
+            {balances}
+            <VehicleChart report={report} />
+          </>
+        }
+      />
+    );
+  }
+  return (
+    <Columns
+      start={
+        <>
+          <Takings report={report} unit={unit} />
+          <Drawer byMethod={report.byMethod} />
+          <MethodList report={report} />
+        </>
+      }
+      end={
+        <>
+          {balances}
+          <AmountsKept kept={report.kept} />
+          <VehicleChart report={report} />
+        </>
+      }
+    />
   );
 }

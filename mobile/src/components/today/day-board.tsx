@@ -1,12 +1,11 @@
 import { calculateAmountToCollect, formatRupees, sumBy, toHubDate } from '@zoji/core';
 import type { HubDay } from '@zoji/core/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Row } from '@/components/common/row';
 import { StatTile } from '@/components/common/stat-tile';
+import { Columns } from '@/components/counter/columns';
 import { GearListCard } from '@/components/counter/gear-list-card';
-import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 
 import { FollowUps } from './follow-ups';
@@ -15,37 +14,29 @@ import { HubShortcuts } from './hub-shortcuts';
 import { LateRideAlerts } from './late-ride-alerts';
 import { SetupChecklist } from './setup-checklist';
 
-const MIN_COLUMNS_WIDTH = 1000;
-
 export function DayBoard({ day, now }: { day: HubDay; now: number }): ReactNode {
   const { t } = useTranslation();
-  const hasColumns = useWindowDimensions().width >= MIN_COLUMNS_WIDTH;
   const isToday = day.date === toHubDate(now);
-  const rowStyle = [styles.stack, hasColumns && styles.row];
-  const columnStyle = [styles.stack, hasColumns && styles.column];
 
   return (
     <>
       <SetupChecklist />
-      <View style={rowStyle}>
-        <View style={columnStyle}>
-          <DayTotals day={day} />
-        </View>
-        <View style={columnStyle}>
-          <HubShortcuts />
-        </View>
-      </View>
+      <Columns start={<DayTotals day={day} />} end={<HubShortcuts />} />
       {isToday && <LateRideAlerts day={day} now={now} />}
-      <View style={rowStyle}>
-        <View style={columnStyle}>
-          <HandoverList kind="pickups" bookings={day.pickups} now={now} />
-          <GearListCard title={t('counter.today.packingList')} lines={day.packingList} />
-        </View>
-        <View style={columnStyle}>
-          <HandoverList kind="returns" bookings={day.returns} now={now} />
-          {isToday && <FollowUps day={day} />}
-        </View>
-      </View>
+      <Columns
+        start={
+          <>
+            <HandoverList kind="pickups" bookings={day.pickups} now={now} />
+            <GearListCard title={t('counter.today.packingList')} lines={day.packingList} />
+          </>
+        }
+        end={
+          <>
+            <HandoverList kind="returns" bookings={day.returns} now={now} />
+            {isToday && <FollowUps day={day} />}
+          </>
+        }
+      />
     </>
   );
 }
@@ -69,9 +60,3 @@ function DayTotals({ day: { pickups, returns } }: { day: HubDay }): ReactNode {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  stack: { gap: spacing.md },
-  row: { flexDirection: 'row', gap: spacing.xl },
-  column: { flex: 1 },
-});

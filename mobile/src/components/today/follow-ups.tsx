@@ -16,6 +16,7 @@ import { useOpenStaffBooking } from '@/components/counter/use-open-staff-booking
 import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useFormat } from '@/hooks/use-format';
+import { preventWrap } from '@/utils/prevent-wrap';
 
 function NoShowRow({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
@@ -52,7 +53,7 @@ function LapsingPaperRow({ expiry, today }: { expiry: LapsingPaper; today: strin
         paper: t(`counter.paper.${expiry.paper}`),
         date: formatShortDate(expiry.expiresOn),
       })}
-      subtitle={`${expiry.model} · ${expiry.plate}`}
+      subtitle={`${expiry.model} · ${preventWrap(expiry.plate)}`}
       onPress={() => router.push(`/staff/vehicle/${expiry.vehicleId}`)}
     />
   );

@@ -13,10 +13,11 @@ import { CallRenterButton } from '@/components/counter/call-renter-button';
 import { getRenterName } from '@/components/counter/renter-name';
 import { getNextStepHref, useOpenStaffBooking } from '@/components/counter/use-open-staff-booking';
 import { VehiclePhoto } from '@/components/vehicle/vehicle-photo';
-import { radius, spacing } from '@/constants/spacing';
+import { radius, sizes, spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useFormat } from '@/hooks/use-format';
 import { useSinglePress } from '@/hooks/use-single-press';
+import { preventWrap } from '@/utils/prevent-wrap';
 
 export type HandoverKind = 'pickups' | 'returns';
 
@@ -62,7 +63,7 @@ export function HandoverCard({ kind, booking, now }: HandoverCardProps): ReactNo
   const gearCount = sumBy(booking.gear, (line) => line.qty);
 
   return (
-    <Card padded={false} style={styles.card}>
+    <Card padded={false}>
       <Touchable disabled={isLocked} onPress={handlePress} style={styles.content}>
         <View style={styles.schedule}>
           <Text variant="subheading" weight="semibold" color={isCompleted ? 'textSoft' : 'text'}>
@@ -71,33 +72,34 @@ export function HandoverCard({ kind, booking, now }: HandoverCardProps): ReactNo
           <VehiclePhoto vehicle={booking.vehicle} size="thumb" style={styles.photo} />
         </View>
         <View style={styles.details}>
-          <Text weight="medium" numberOfLines={2}>
-            {getRenterName(booking, t)}
-          </Text>
-          <Text variant="caption" color="textSoft">
-            {booking.vehicle.model} · {booking.vehicle.plate}
-          </Text>
+          <View style={!isCompleted && styles.besideCallButton}>
+            <Text weight="medium" numberOfLines={2}>
+              {getRenterName(booking, t)}
+            </Text>
+            <Text variant="caption" color="textSoft">
+              {booking.vehicle.model} · {preventWrap(booking.vehicle.plate)}
+            </Text>
+          </View>
           <Row wrap gap="xs" style={styles.badges}>
             <HandoverBadge kind={kind} booking={booking} now={now} />
             {gearCount > 0 && <Badge label={t('common.items', { count: gearCount })} />}
           </Row>
         </View>
       </Touchable>
-      {!isCompleted && <CallRenterButton booking={booking} />}
+      {!isCompleted && (
+        <View style={styles.callButton}>
+          <CallRenterButton booking={booking} />
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    gap: spacing.md,
-    padding: spacing.md,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
-  },
+  content: { flexDirection: 'row', gap: spacing.md, padding: spacing.md, paddingLeft: spacing.lg },
+  // Outside the flow, so that the badges below it take the card's whole width.
+  callButton: { position: 'absolute', top: spacing.md, right: spacing.md },
+  besideCallButton: { minHeight: sizes.touchTarget, paddingRight: sizes.touchTarget + spacing.xs },
   schedule: { gap: spacing.xs },
   photo: { width: 68, borderRadius: radius.md },
   details: { flex: 1 },

@@ -2,8 +2,11 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/common/button';
+import { Card } from '@/components/common/card';
+import { Icon } from '@/components/common/icon';
 import { Row } from '@/components/common/row';
+import { Text } from '@/components/common/text';
+import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 
 const SHORTCUTS = [
@@ -16,23 +19,32 @@ export function HubShortcuts(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   return (
-    <Row wrap style={styles.shortcuts}>
+    <Row wrap align="stretch" style={styles.shortcuts}>
       {SHORTCUTS.map(({ label, icon, href }) => (
-        <Button
+        <Card
           key={href}
-          size="small"
-          variant="outline"
-          icon={icon}
-          title={t(label)}
+          border="line"
+          aria-label={t(label)}
           onPress={() => router.push(href)}
           style={styles.shortcut}
-        />
+        >
+          <Icon name={icon} size={22} color="accentText" />
+          <Text variant="label" weight="medium">
+            {t(label)}
+          </Text>
+        </Card>
       ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  shortcuts: { flexGrow: 1, alignContent: 'center' },
-  shortcut: { flexGrow: 1 },
+  shortcuts: { flexGrow: 1 },
+  shortcut: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 0,
+    padding: spacing.sm,
+  },
 });

@@ -13,6 +13,7 @@ import { getNextStepHref, useOpenStaffBooking } from '@/components/counter/use-o
 import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useFormat } from '@/hooks/use-format';
+import { preventWrap } from '@/utils/prevent-wrap';
 
 function ThreatenedPickupRow({ booking, now }: { booking: Booking; now: number }): ReactNode {
   const { t } = useTranslation();
@@ -48,7 +49,7 @@ function OverdueRideRow({ booking, now }: { booking: Booking; now: number }): Re
       icon="clock-alert-outline"
       color="bad"
       title={t('counter.alerts.overdue', { model: booking.vehicle.model, duration })}
-      subtitle={`${getRenterName(booking, t)} · ${booking.vehicle.plate}`}
+      subtitle={`${getRenterName(booking, t)} · ${preventWrap(booking.vehicle.plate)}`}
       onPress={() => openStaffBooking(booking, getNextStepHref(booking))}
     >
       <CallRenterButton booking={booking} />

@@ -1,24 +1,22 @@
 import { type Booking, MAX_SEARCH_RESULTS } from '@zoji/core/contract';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useBookingSearch } from '@/api-client/counter';
-import { BookingStatusBadge } from '@/components/booking/booking-status-badge';
-import { Card } from '@/components/common/card';
-import { Divider } from '@/components/common/divider';
 import { EmptyState } from '@/components/common/empty-state';
 import { QueryView } from '@/components/common/query-view';
 import { Skeleton } from '@/components/common/skeleton';
 import { Text } from '@/components/common/text';
-import { StaffBookingRow } from '@/components/counter/staff-booking-row';
-import { getNextStepHref, useOpenStaffBooking } from '@/components/counter/use-open-staff-booking';
+import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
+
+import { SearchResultCard } from './search-result-card';
 
 const SEARCH_DELAY_MS = 200;
 
 function ResultList({ bookings }: { bookings: Booking[] }): ReactNode {
   const { t } = useTranslation();
-  const openStaffBooking = useOpenStaffBooking();
   const count = bookings.length;
   if (count === 0) {
     return (
@@ -36,18 +34,11 @@ function ResultList({ bookings }: { bookings: Booking[] }): ReactNode {
           count,
         })}
       </Text>
-      <Card testID="search-results">
-        {bookings.map((booking, index) => (
-          <Fragment key={booking.id}>
-            {index > 0 && <Divider />}
-            <StaffBookingRow
-              booking={booking}
-              trailing={<BookingStatusBadge booking={booking} />}
-              onPress={() => openStaffBooking(booking, getNextStepHref(booking))}
-            />
-          </Fragment>
+      <View testID="search-results" style={styles.list}>
+        {bookings.map((booking) => (
+          <SearchResultCard key={booking.id} booking={booking} />
         ))}
-      </Card>
+      </View>
     </>
   );
 }
@@ -60,3 +51,7 @@ export function SearchResults({ text }: { text: string }): ReactNode {
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
+});

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useGear } from '@/api-client/gear';
 import { useSettings } from '@/api-client/settings';
 import { useVehicles } from '@/api-client/vehicles';
-import { Badge } from '@/components/common/badge';
 import { Card } from '@/components/common/card';
+import { Icon } from '@/components/common/icon';
 import { ListRow } from '@/components/common/list-row';
 import { SectionTitle } from '@/components/common/section-title';
 import { Text } from '@/components/common/text';
@@ -41,10 +41,8 @@ export function SetupChecklist(): ReactNode {
           key={name}
           icon={icon}
           title={t(`counter.setup.${name}`)}
-          subtitle={t(`counter.setup.${name}Hint`)}
-          trailing={
-            isDone ? <Badge tone="good" icon="check-bold" label={t('common.done')} /> : undefined
-          }
+          subtitle={t(isDone ? 'common.done' : `counter.setup.${name}Hint`)}
+          trailing={isDone ? <Icon name="check-circle" color="good" /> : undefined}
           onPress={() => router.push(href)}
         />
       ))}

@@ -39,7 +39,7 @@ export const catalogue: typeof english = {
     retire: 'वाहन किराये से हटाएँ',
     conflictMessage:
       'कुछ नहीं बदला। हर बुकिंग को दूसरी बाइक पर ले जाएँ, या खोलकर रद्द करें, फिर दोबारा कोशिश करें।',
-    conflictAction: 'दूसरी बाइक पर ले जाएँ',
+    conflictAction: 'दूसरी बाइक दें',
     copyNote: '%{plate} से कॉपी किया गया। इस वाहन का अपना नंबर और कागज़ात भरें।',
     details: 'जानकारी',
     model: 'मॉडल',
@@ -53,7 +53,7 @@ export const catalogue: typeof english = {
     weekRate: 'हफ़्ते का किराया',
     weekSaving: 'सात अलग दिनों के मुकाबले हफ़्ते में %{amount} बचते हैं।',
     noWeekSaving: 'सात अलग दिनों का किराया %{amount} है, इसलिए इस दर से कोई बचत नहीं होती।',
-    deposit: 'वापस मिलने वाला डिपॉज़िट',
+    deposit: 'रिफ़ंडेबल डिपॉज़िट',
     papers: 'कागज़ात कब तक मान्य',
     papersHint:
       '“आज” टैब %{days} दिन पहले याद दिलाता है। वापसी से पहले कोई कागज़ खत्म हो रहा हो तो बाइक नहीं दी जाती।',
@@ -123,7 +123,7 @@ export const catalogue: typeof english = {
     instructions: 'ब्लॉक का पहला दिन चुनें, फिर आखिरी।',
     reason: 'कारण',
     reasonHint: 'यह सिर्फ़ स्टाफ़ को दिखता है।',
-    commonReasons: { service: 'सर्विस', repair: 'मरम्मत', papers: 'कागज़ात का नवीनीकरण' },
+    commonReasons: { service: 'सर्विस', repair: 'मरम्मत', papers: 'कागज़ात रिन्यू' },
     submit: '%{dates} ब्लॉक करें',
     blocked: '%{dates} ब्लॉक किया गया',
     list: 'ब्लॉक किए दिन',

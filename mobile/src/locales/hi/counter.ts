@@ -95,7 +95,7 @@ export const counter: typeof english = {
     startReturn: 'वापसी शुरू करें',
     advance: 'एडवांस',
     balance: 'बाकी रकम',
-    deposit: 'वापस मिलने वाला डिपॉज़िट',
+    deposit: 'रिफ़ंडेबल डिपॉज़िट',
   },
   cancel: {
     action: 'रद्द करके रिफ़ंड करें',
