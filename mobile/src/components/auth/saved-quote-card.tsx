@@ -11,18 +11,19 @@ import { VehiclePhoto } from '@/components/vehicle/vehicle-photo';
 import { radius, spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useFormat } from '@/hooks/use-format';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useDraft } from '@/services/draft-store';
 
 export function SavedQuoteCard(): ReactNode {
   const { t } = useTranslation();
   const { formatDateRange } = useFormat();
+  const separator = useIsCompact() ? '\n' : ' · ';
   const trip = useDraft((draft) => draft.trip) ?? undefined;
   const vehicle = useVehicle(trip?.vehicleId).data;
   const quote = useQuote(trip).data;
 
   if (!trip || !vehicle) return null;
   const details = [
-    vehicle.model,
     formatDateRange(trip.pickupAt, trip.returnAt),
     quote && formatRupees(quote.total),
   ];
@@ -31,7 +32,7 @@ export function SavedQuoteCard(): ReactNode {
       <ListRow
         leading={<VehiclePhoto vehicle={vehicle} size="thumb" style={styles.photo} />}
         title={t('auth.quoteSaved')}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={vehicle.model + separator + details.filter(Boolean).join(' · ')}
         trailing={<Icon name="check-circle" color="good" />}
       />
     </Card>

@@ -8,6 +8,7 @@ import { Text } from '@/components/common/text';
 import { spacing } from '@/constants/spacing';
 import { useTheme } from '@/context/theme-context';
 import { useAndroidBack } from '@/hooks/use-android-back';
+import { useIsCompact } from '@/hooks/use-is-compact';
 
 import { SavedQuoteCard } from './saved-quote-card';
 import type { SignInFlow } from './use-sign-in-flow';
@@ -35,11 +36,14 @@ export function SignInLayout({
   children,
 }: SignInLayoutProps): ReactNode {
   const { colors } = useTheme();
+  // A small phone needs the mark's height for the field and its error, above the keyboard.
+  const hasBrandMark = !useIsCompact() && !isForQuote;
   useAndroidBack(onBack);
 
   return (
     <Screen header={<StackHeader onBack={onBack} />} footer={footer}>
-      {isForQuote ? <SavedQuoteCard /> : <BrandMark size={64} color={colors.text} />}
+      {isForQuote && <SavedQuoteCard />}
+      {hasBrandMark && <BrandMark size={64} color={colors.text} />}
       <View style={styles.titles}>
         <Text variant="display" role="heading">
           {title}

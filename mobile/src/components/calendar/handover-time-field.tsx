@@ -35,7 +35,8 @@ export function HandoverTimeField({
 }: HandoverTimeFieldProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDateTime, formatLongDate, formatShortDate } = useFormat();
-  const formatDay = useIsCompact() ? formatShortDate : formatDate;
+  const isCompact = useIsCompact();
+  const formatDay = isCompact ? formatShortDate : formatDate;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = t(`common.${kind}`);
 
@@ -83,7 +84,7 @@ export function HandoverTimeField({
         ) : (
           <View role="radiogroup" aria-label={label} style={styles.slots}>
             {slots.map((slot) => (
-              <View key={slot} style={styles.slot}>
+              <View key={slot} style={[styles.slot, isCompact && styles.compactSlot]}>
                 <Chip
                   role="radio"
                   label={toHubTime(slot)}
@@ -102,5 +103,6 @@ export function HandoverTimeField({
 const styles = StyleSheet.create({
   tile: { flex: 1, gap: 0, paddingVertical: spacing.md, justifyContent: 'space-between' },
   slots: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
+  compactSlot: { minWidth: '33.3%' },
   slot: { minWidth: '25%', padding: spacing.xs },
 });

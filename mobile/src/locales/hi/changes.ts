@@ -54,7 +54,7 @@ export const changes: typeof english = {
   },
   newPrice: 'नई कीमत',
   price: {
-    advancePaid: 'चुकाया गया एडवांस',
+    advancePaid: 'एडवांस चुकाया',
     balance: 'बाकी रकम',
     depositHeld: 'जमा डिपॉज़िट',
     paidAtPickup: 'पिकअप पर चुकाई रकम',
