@@ -7,7 +7,6 @@ import { StackHeader } from '@/components/common/stack-header';
 import { Text } from '@/components/common/text';
 import { spacing } from '@/constants/spacing';
 import { useTheme } from '@/context/theme-context';
-import { useAndroidBack } from '@/hooks/use-android-back';
 import { useIsCompact } from '@/hooks/use-is-compact';
 
 import { SavedQuoteCard } from './saved-quote-card';
@@ -38,7 +37,6 @@ export function SignInLayout({
   const { colors } = useTheme();
   // A small phone needs the mark's height for the field and its error, above the keyboard.
   const hasBrandMark = !useIsCompact() && !isForQuote;
-  useAndroidBack(onBack);
 
   return (
     <Screen header={<StackHeader onBack={onBack} />} footer={footer}>

@@ -16,7 +16,6 @@ import { PriceBreakdown } from '@/components/quote/price-breakdown';
 import { RefundSteps } from '@/components/quote/refund-steps';
 import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
-import { useAndroidBack } from '@/hooks/use-android-back';
 import { useOfflineReason } from '@/hooks/use-offline-reason';
 
 import { ChangeComparison } from './change-comparison';
@@ -46,7 +45,6 @@ export function ChangeReview({
   const offlineReason = useOfflineReason();
   const [isAgreed, setIsAgreed] = useState(false);
   const [isLicenceConfirmed, setIsLicenceConfirmed] = useState(false);
-  useAndroidBack(onBack);
 
   const { counterRecord } = booking;
   const total = formatRupees(preview.total);

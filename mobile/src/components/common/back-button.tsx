@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { radius, sizes, spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useTheme } from '@/context/theme-context';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useSinglePress } from '@/hooks/use-single-press';
 
@@ -25,6 +26,8 @@ export function BackButton({ fallbackHref, onBack, filled = false }: BackButtonP
   const { colors } = useTheme();
   const goBack = useGoBack(fallbackHref);
   const { handlePress, isLocked } = useSinglePress(onBack ?? goBack);
+  // By default, Android's back action closes the app on a screen opened by a deep link.
+  useAndroidBack(onBack ?? goBack);
 
   return (
     <Touchable
