@@ -96,11 +96,8 @@ test("an adapter's error does not reach the client", async () => {
   vi.spyOn(server.smsSender, 'sendCode').mockRejectedValue(
     Object.assign(new Error('Invalid API key'), { status: 401 }),
   );
-  await createClient()
-    .post('/auth/otp')
-    .send({ phone: createPhoneNumber() })
-    .expect(503, {
-      code: 'unavailable',
-      message: 'The server could not complete the request. Retry shortly.',
-    });
+  await createClient().post('/auth/otp').send({ phone: createPhoneNumber() }).expect(503, {
+    code: 'unavailable',
+    message: 'The server could not complete the request. Retry shortly.',
+  });
 });
