@@ -17,7 +17,9 @@ import {
 import { queryDatabase, setClock, setUpTestServer, toIso } from './support/test-server';
 
 setUpTestServer();
+// Today lists the whole hub, so each test starts with no vehicles, bookings or receipts.
 beforeEach(async () => {
+  await queryDatabase('ALTER TABLE receipt DISABLE TRIGGER receipt_immutable');
   await queryDatabase('TRUNCATE vehicle CASCADE');
 });
 
