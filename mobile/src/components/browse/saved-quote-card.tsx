@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useVehicles } from '@/api-client/vehicles';
 import { Card } from '@/components/common/card';
@@ -17,7 +18,8 @@ export function SavedQuoteCard(): ReactNode {
   const { t } = useTranslation();
   const { formatDateRange } = useFormat();
   const separator = useIsCompact() ? '\n' : ' · ';
-  const trip = useDraft((draft) => draft.trip);
+  // Without the gear, so that a stepper tap does not render this card under the stack.
+  const trip = useDraft(useShallow((draft) => draft.trip && { ...draft.trip, gear: undefined }));
   const vehicle = useVehicles().data?.find(({ id }) => id === trip?.vehicleId);
   if (!trip || !vehicle) return null;
 
