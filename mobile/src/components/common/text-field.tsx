@@ -71,6 +71,8 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSoft}
           selectionColor={colors.accent}
+          // iOS lifts a multi-line input above the keyboard only if it grows instead of scrolling.
+          scrollEnabled={!inputProps.multiline}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -109,7 +111,6 @@ const styles = StyleSheet.create({
   },
   multilineInput: {
     minHeight: 96,
-    maxHeight: 200,
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },
