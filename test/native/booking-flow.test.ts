@@ -18,10 +18,7 @@ async function openQuote() {
   await pressButton('Continue');
 }
 
-beforeEach(async () => {
-  clearDraft();
-  await hub.setClock('2027-06-01T09:00:00+05:30');
-});
+beforeEach(clearDraft);
 
 test('dates and a time chosen in the sheets put a total on each vehicle', async () => {
   const vehicle = await hub.createVehicle({ type: 'scooter', dayRate: 70_000 });

@@ -12,6 +12,9 @@ import { device } from './device';
 import { hub } from './hub';
 import { WORKER_SERVER } from './worker-server';
 
+/** Every test starts at this server time, so none depends on when it runs. */
+const INITIAL_SERVER_TIME = '2027-06-01T09:00:00+05:30';
+
 // React's development build captures a stack for every element, 100 frames deep under Jest.
 Error.stackTraceLimit = 10;
 
@@ -40,9 +43,10 @@ function retireCatalogue() {
   );
 }
 
-beforeEach(() => {
+beforeEach(async () => {
   // Responses and timers update state at any moment, so they cannot all be wrapped in act().
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  await Promise.all([hub.setClock(INITIAL_SERVER_TIME), retireCatalogue()]);
 });
 
 afterEach(async () => {
@@ -50,7 +54,6 @@ afterEach(async () => {
   device.runningApp = null;
   device.isOffline = false;
   onlineManager.setOnline(true);
-  await Promise.all([hub.setClock(null), retireCatalogue()]);
   device.secureStore.clear();
   device.notifications.clear();
   await AsyncStorage.clear();
