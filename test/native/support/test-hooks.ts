@@ -34,7 +34,7 @@ jest.spyOn(Asset.prototype, 'downloadAsync').mockImplementation(async function (
   return Object.assign(this, { downloaded: true, localUri: 'file:///cache/asset' });
 });
 
-/** Browse is mounted under every screen, and would render the vehicles of all earlier tests. */
+/** The app would otherwise load and render the vehicles and gear of all earlier tests. */
 function retireCatalogue() {
   return withClient(WORKER_SERVER.databaseUrl, (client) =>
     client.query(

@@ -5,7 +5,6 @@ import { useState, type ReactNode } from 'react';
 import { useVehicle } from '@/api-client/vehicles';
 import { StackHeader } from '@/components/common/stack-header';
 import { useTranslation } from '@/context/language-context';
-import { useAndroidBack } from '@/hooks/use-android-back';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFormat } from '@/hooks/use-format';
 
@@ -39,7 +38,6 @@ export function WalkInFlow({ initialVehicleId, initialDate }: WalkInFlowProps): 
   const stepIndex = STEPS.indexOf(step);
   const previousStep = STEPS[stepIndex - 1];
   const goToPreviousStep = previousStep && (() => setStep(previousStep));
-  useAndroidBack(goToPreviousStep);
 
   const header = (
     <StackHeader
