@@ -1,9 +1,11 @@
 import { getButton } from '../browser/support/staff-forms';
 import { createBusyFleet } from '../support/timeline-scenario';
 import { defineScreen, expect } from './support/define-screen';
+import { openOnSampleDay } from './support/sample-day';
 
-defineScreen('timeline', async ({ page, hub, openApp }) => {
-  await openApp('/staff/timeline', { session: await hub.createStaff() });
+defineScreen('timeline', async (fixtures) => {
+  const { page } = fixtures;
+  await openOnSampleDay(fixtures, '/staff/timeline');
   await expect(page.getByRole('button', { name: 'Sample renter' }).first()).toBeVisible();
 });
 
@@ -15,15 +17,17 @@ defineScreen('timeline-search', async ({ page, hub, openApp, t }) => {
   await expect(page.getByText('New tyres').first()).toBeVisible();
 });
 
-defineScreen('timeline-gap', async ({ page, hub, openApp, t }) => {
-  await openApp('/staff/timeline', { session: await hub.createStaff() });
+defineScreen('timeline-gap', async (fixtures) => {
+  const { page, t } = fixtures;
+  await openOnSampleDay(fixtures, '/staff/timeline');
   const name = new RegExp(t('timeline.gap.label', { vehicle: '.*', date: '.*' }));
   await getButton(page, name).first().click();
   await expect(getButton(page, t('timeline.gap.block'))).toBeVisible();
 });
 
-defineScreen('timeline-unblock', async ({ page, hub, openApp, t }) => {
-  await openApp('/staff/timeline', { session: await hub.createStaff() });
+defineScreen('timeline-unblock', async (fixtures) => {
+  const { page, t } = fixtures;
+  await openOnSampleDay(fixtures, '/staff/timeline');
   await getButton(page, /New tyres and chain/).click();
   await expect(page.getByText(t('catalogue.blocks.unblockMessage'))).toBeVisible();
 });

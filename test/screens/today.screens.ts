@@ -1,10 +1,11 @@
 import { addHubDays } from '@zoji/core';
 
 import { defineScreen, expect, type ScreenFixtures } from './support/define-screen';
+import { openOnSampleDay } from './support/sample-day';
 
-async function openToday({ page, hub, openApp }: ScreenFixtures) {
-  await openApp('/today', { session: await hub.createStaff() });
-  await expect(page.getByTestId('pickups')).toBeVisible();
+async function openToday(fixtures: ScreenFixtures) {
+  await openOnSampleDay(fixtures, '/today');
+  await expect(fixtures.page.getByTestId('pickups')).toBeVisible();
 }
 
 /** Edits replies in the browser, for states that would outlast the scene in the shared database. */
