@@ -62,6 +62,13 @@ test('a search by plate opens the pickup that is due', async ({ page, hub, openA
   await expect(page.getByRole('button', { name: 'Mark picked up' })).toBeVisible();
 });
 
+test('choosing another day ends a search', async ({ page, hub, openApp }) => {
+  await openApp('/today', { session: await hub.createStaff() });
+  await page.getByRole('searchbox').fill('K7M4');
+  await page.getByRole('button', { name: 'Next day' }).click();
+  await expect(page.getByTestId('pickups')).toBeVisible();
+});
+
 test('the hub cancels with a full refund and a reason that the renter sees', async ({
   page,
   hub,

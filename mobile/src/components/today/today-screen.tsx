@@ -32,13 +32,14 @@ export function TodayScreen(): ReactNode {
   const dayQuery = useHubDay(selectedDate, useIsFocused());
   const today = toHubDate(now);
 
+  function showDate(date: string): void {
+    setSelectedDate(date === today ? undefined : date);
+    setSearchText('');
+  }
+
   const header = (
     <>
-      <DayHeader
-        date={selectedDate ?? today}
-        now={now}
-        onChange={(date) => setSelectedDate(date === today ? undefined : date)}
-      />
+      <DayHeader date={selectedDate ?? today} now={now} onChange={showDate} />
       <Row>
         <SearchField
           label={t('counter.search.label')}
