@@ -64,6 +64,13 @@ test("a phone booking appears in that number's account", async ({ page, hub, ope
   await expect(page.getByText(vehicle.model)).toBeVisible();
 });
 
+test('a bike chosen in the timeline shows its whole plate', async ({ page, hub, openApp }) => {
+  const { id, plate } = await hub.createVehicle();
+  await openApp(`/staff/walk-in?vehicleId=${id}`, { session: await hub.createStaff() });
+
+  await expect(page.getByText(plate)).toBeVisible();
+});
+
 test('a renter under 18 is refused at the date of birth', async ({ page, hub, openApp, t }) => {
   const { flow } = await openRenterStep({ page, hub, openApp, t });
   await flow.fillRenter({ dateOfBirth: '21062009' });

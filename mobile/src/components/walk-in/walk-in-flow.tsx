@@ -2,7 +2,7 @@ import { type GearSelection, type Period, toIsoString } from '@zoji/core';
 import type { Vehicle } from '@zoji/core/contract';
 import { useState, type ReactNode } from 'react';
 
-import { useVehicle } from '@/api-client/vehicles';
+import { useStaffVehicles } from '@/api-client/staff-vehicles';
 import { StackHeader } from '@/components/common/stack-header';
 import { useTranslation } from '@/context/language-context';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -30,7 +30,7 @@ export function WalkInFlow({ initialVehicleId, initialDate }: WalkInFlowProps): 
   const [ride, setRide] = useState<Period | null>();
   const [chosenVehicle, setChosenVehicle] = useState<Vehicle>();
   const [gear, setGear] = useState<GearSelection[]>([]);
-  const initialVehicle = useVehicle(initialVehicleId).data;
+  const initialVehicle = useStaffVehicles().data?.find(({ id }) => id === initialVehicleId);
   const form = useWalkInForm();
   const { discardSheet, allowLeave } = useDiscardGuard(form.formState.isDirty || step !== 'dates');
 
