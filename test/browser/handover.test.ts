@@ -176,3 +176,13 @@ test('opening the booking from a form and starting again keeps what was typed', 
     'Dent on the tank',
   );
 });
+
+test('a return shows the method of its refund without scrolling', async ({
+  page,
+  hub,
+  openApp,
+}) => {
+  const { staff, booking } = await createDueReturn(hub);
+  await openApp(`/staff/return/${booking.id}`, { session: staff });
+  await expect(page.getByText('Give back · Cash')).toBeInViewport();
+});

@@ -69,7 +69,10 @@ export function ReturnForm({ booking, pickupRecord, mutation }: ReturnFormProps)
     },
   });
   const { discardSheet } = useDiscardGuard(form.formState.isDirty);
-  const typedDeposit = useWatch({ control: form.control, name: 'depositReturned' });
+  const [typedDeposit, refundMethod] = useWatch({
+    control: form.control,
+    name: ['depositReturned', 'depositReturnMethod'],
+  });
   const { scrollRef, measureSection, scrollToEdge } = useSectionScroll();
 
   const submitReturn = form.handleSubmit(
@@ -97,7 +100,9 @@ export function ReturnForm({ booking, pickupRecord, mutation }: ReturnFormProps)
           <SubmitFooter
             title={t('counter.return.submit')}
             amount={parseRupees(typedDeposit) ?? 0}
-            caption={t('counter.return.toRefund')}
+            caption={t('counter.return.toRefund', {
+              method: t(`common.paymentMethod.${refundMethod}`),
+            })}
             mutation={mutation}
             onSubmit={submitReturn}
           />

@@ -2,7 +2,7 @@ import { formatRupees, isOfAge, isPickupDue } from '@zoji/core';
 import type { Booking, Vehicle } from '@zoji/core/contract';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { useBookWalkIn, useWalkInQuote, type WalkInTrip } from '@/api-client/walk-ins';
@@ -41,6 +41,7 @@ export function RenterStep({ header, trip, vehicle, form, onBooked }: RenterStep
   const offlineReason = useOfflineReason();
   const quoteQuery = useWalkInQuote(trip);
   const bookMutation = useBookWalkIn();
+  const advanceMethod = useWatch({ control: form.control, name: 'advanceMethod' });
   const quote = quoteQuery.data;
   const error = quoteQuery.error ?? bookMutation.error;
 
@@ -70,7 +71,9 @@ export function RenterStep({ header, trip, vehicle, form, onBooked }: RenterStep
           )}
           <Footer
             amount={quote && formatRupees(quote.advance)}
-            caption={t('walkIn.advanceCaption')}
+            caption={t('walkIn.advanceCaption', {
+              method: t(`common.paymentMethod.${advanceMethod}`),
+            })}
             note={offlineReason}
           >
             {quoteQuery.error ? (

@@ -10,7 +10,7 @@ export const changes = {
   cause: { label: 'Reason for the change', renter: 'Renter asked', hub: 'Hub needs it' },
   causeHint: {
     renter: 'A higher total or deposit needs the renter’s agreement.',
-    hub: 'Never a higher total or deposit, or a new licence.',
+    hub: 'The renter never pays more or needs another licence.',
   },
   keepPickup: 'Change only the return',
   allowAnyDay: 'Allow days when this bike is taken',

@@ -17,7 +17,7 @@ export const walkIn = {
   phoneHint: 'A foreign number needs + and its country code.',
   dateOfBirth: 'Date of birth',
   advanceMethod: 'Advance paid by',
-  advanceCaption: 'advance to take now',
+  advanceCaption: 'Advance · %{method}',
   confirm: 'Confirm booking',
   booked: 'Booked, and the advance is recorded',
 };

@@ -182,7 +182,7 @@ export const counter: typeof english = {
     depositReturned: 'लौटाया गया डिपॉज़िट',
     depositKept: 'हब %{amount} रखेगा',
     depositMethod: 'लौटाने का तरीका',
-    toRefund: 'डिपॉज़िट लौटाना है',
+    toRefund: 'लौटाना है · %{method}',
     notes: 'नुकसान का ब्योरा',
     notesHint: 'डिपॉज़िट में से कुछ रखने पर ज़रूरी। यह ग्राहक को दिखेगा।',
     submit: 'वापसी दर्ज करें',

@@ -19,7 +19,7 @@ export const walkIn: typeof english = {
   phoneHint: 'विदेशी नंबर को + और देश के कोड से शुरू करें।',
   dateOfBirth: 'जन्म तिथि',
   advanceMethod: 'एडवांस कैसे मिला',
-  advanceCaption: 'एडवांस अभी लें',
+  advanceCaption: 'एडवांस · %{method}',
   confirm: 'कन्फ़र्म करें',
   booked: 'बुकिंग हो गई और एडवांस दर्ज हो गया',
 };
