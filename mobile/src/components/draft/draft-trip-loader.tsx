@@ -13,6 +13,7 @@ import { Screen } from '@/components/common/screen';
 import { StackHeader } from '@/components/common/stack-header';
 import { RetiredVehicleState } from '@/components/vehicle/retired-vehicle-state';
 import { useTranslation } from '@/context/language-context';
+import { useSession } from '@/context/session-context';
 import { useDraft, type DraftTrip } from '@/services/draft-store';
 
 import type { KnownRates } from './estimate-quote';
@@ -39,6 +40,7 @@ interface DraftTripLoaderProps {
 /** Renders `children` with the draft and its rates, or a screen that says what is missing. */
 export function DraftTripLoader({ title, skeleton, children }: DraftTripLoaderProps): ReactNode {
   const { t } = useTranslation();
+  const { user } = useSession();
   const isHydrated = useDraft((draft) => draft.isHydrated);
   const trip = useLastDraftTrip();
   const queries = [useVehicle(trip?.vehicleId), useGear(), useSettings()] as const;
@@ -59,6 +61,14 @@ export function DraftTripLoader({ title, skeleton, children }: DraftTripLoaderPr
           message={t('quote.empty.message')}
         >
           <Button title={t('quote.empty.action')} onPress={() => router.dismissTo('/')} />
+          {/* A browser's Back button reaches this state from the pass of a trip just paid for. */}
+          {user && (
+            <Button
+              variant="ghost"
+              title={t('common.tabs.bookings')}
+              onPress={() => router.dismissTo('/bookings')}
+            />
+          )}
         </EmptyState>
       );
     }
