@@ -5,17 +5,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { OfflineBanner } from '@/components/common/offline-banner';
 import { QueryView } from '@/components/common/query-view';
+import { RowsSkeleton } from '@/components/common/rows-skeleton';
 import { SearchField } from '@/components/common/search-field';
 import { SectionTitle } from '@/components/common/section-title';
-import { Skeleton } from '@/components/common/skeleton';
 import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { isSearchMatch } from '@/utils/catalogue-search';
 
 import { EmptyCatalogue, NoSearchMatch, type CatalogueResource } from './empty-catalogue';
-
-const SKELETON = [0, 1, 2, 3, 4].map((index) => <Skeleton key={index} height={84} radius="card" />);
 
 interface CatalogueListProps<Item> {
   resource: CatalogueResource;
@@ -66,7 +64,7 @@ export function CatalogueList<Item extends { id: string; active: boolean }>({
         ) : null
       }
       ListEmptyComponent={
-        <QueryView query={query} skeleton={SKELETON}>
+        <QueryView query={query} skeleton={<RowsSkeleton />}>
           {() =>
             items.length > 0 ? (
               <NoSearchMatch onClear={() => setSearch('')} />

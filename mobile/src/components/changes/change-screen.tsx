@@ -16,7 +16,7 @@ import { useServerNow } from '@/hooks/use-server-now';
 
 import type { EditorTab } from './change-editor';
 import { ChangeFlow } from './change-flow';
-import { CalendarSkeleton } from './editor-skeletons';
+import { CalendarSkeleton } from './calendar-skeleton';
 
 interface ChangeScreenProps {
   bookingId: string;

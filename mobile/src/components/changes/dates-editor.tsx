@@ -19,7 +19,7 @@ import { useTranslation } from '@/context/language-context';
 import { useFormat } from '@/hooks/use-format';
 import { getServerNow } from '@/hooks/use-server-now';
 
-import { CalendarSkeleton } from './editor-skeletons';
+import { CalendarSkeleton } from './calendar-skeleton';
 import type { ChangeDraft } from './use-change-draft';
 
 /** The booked period stays the booking's own, even where an overdue ride now overlaps it. */

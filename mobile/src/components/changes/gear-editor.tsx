@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 
 import { useGear } from '@/api-client/gear';
 import { QueryView } from '@/components/common/query-view';
+import { RowsSkeleton } from '@/components/common/rows-skeleton';
 import { GearPicker } from '@/components/gear/gear-picker';
 import { getQuantity } from '@/components/gear/gear-selection';
 
-import { RowsSkeleton } from './editor-skeletons';
 import type { ChangeDraft } from './use-change-draft';
 
 export function GearEditor({

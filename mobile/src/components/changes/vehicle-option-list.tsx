@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/common/empty-state';
 import { QueryState } from '@/components/common/query-view';
+import { RowsSkeleton } from '@/components/common/rows-skeleton';
 import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 
 import { getChangeErrorMessage } from './change-text';
-import { RowsSkeleton } from './editor-skeletons';
 import { VehicleOptionCard } from './vehicle-option-card';
 
 function EmptyList({ query }: { query: UseQueryResult<VehicleOption[]> }): ReactNode {

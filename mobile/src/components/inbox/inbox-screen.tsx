@@ -6,16 +6,14 @@ import { EmptyState } from '@/components/common/empty-state';
 import { OfflineBanner } from '@/components/common/offline-banner';
 import { PagedList } from '@/components/common/paged-list';
 import { QueryView } from '@/components/common/query-view';
+import { RowsSkeleton } from '@/components/common/rows-skeleton';
 import { Screen } from '@/components/common/screen';
-import { Skeleton } from '@/components/common/skeleton';
 import { TabHeader } from '@/components/common/tab-header';
 import { useTranslation } from '@/context/language-context';
 import { useRefetchWithBadge } from '@/hooks/use-refetch-with-badge';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 
 import { ThreadCard } from './thread-card';
-
-const SKELETON = [1, 2, 3].map((key) => <Skeleton key={key} height={148} radius="card" />);
 
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +34,7 @@ export function InboxScreen(): ReactNode {
   if (!query.data?.length) {
     return (
       <Screen header={header} onRefresh={query.refetch}>
-        <QueryView query={query} skeleton={SKELETON}>
+        <QueryView query={query} skeleton={<RowsSkeleton />}>
           {() => (
             <EmptyState
               icon="inbox-outline"
@@ -55,7 +53,7 @@ export function InboxScreen(): ReactNode {
         query={query}
         data={query.data}
         renderItem={({ item }) => <ThreadCard thread={item} />}
-        skeleton={SKELETON}
+        skeleton={<RowsSkeleton />}
         refreshControl={refreshControl}
       />
     </Screen>

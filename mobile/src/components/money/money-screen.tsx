@@ -1,5 +1,6 @@
 import { MINUTE_MS, toHubDate } from '@zoji/core';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useMoneyReport } from '@/api-client/reports';
 import { Banner } from '@/components/common/banner';
@@ -50,6 +51,7 @@ export function MoneyScreen(): ReactNode {
             title={t('money.export.title')}
             disabled={isOffline}
             onPress={() => setIsExportOpen(true)}
+            style={hasColumns && styles.trailingButton}
           />
         </Footer>
       }
@@ -78,3 +80,7 @@ export function MoneyScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  trailingButton: { alignSelf: 'flex-end' },
+});

@@ -4,6 +4,7 @@ import { Card } from '@/components/common/card';
 import { Divider } from '@/components/common/divider';
 import { Row } from '@/components/common/row';
 import { Skeleton } from '@/components/common/skeleton';
+import { Columns } from '@/components/counter/columns';
 
 function FigureSkeleton({ rowCount }: { rowCount: number }): ReactNode {
   return (
@@ -23,10 +24,5 @@ function FigureSkeleton({ rowCount }: { rowCount: number }): ReactNode {
 }
 
 export function ReportSkeleton(): ReactNode {
-  return (
-    <>
-      <FigureSkeleton rowCount={4} />
-      <FigureSkeleton rowCount={3} />
-    </>
-  );
+  return <Columns start={<FigureSkeleton rowCount={4} />} end={<FigureSkeleton rowCount={3} />} />;
 }

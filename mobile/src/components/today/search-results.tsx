@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useBookingSearch } from '@/api-client/counter';
 import { EmptyState } from '@/components/common/empty-state';
 import { QueryView } from '@/components/common/query-view';
-import { Skeleton } from '@/components/common/skeleton';
+import { RowsSkeleton } from '@/components/common/rows-skeleton';
 import { Text } from '@/components/common/text';
 import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
@@ -46,7 +46,7 @@ function ResultList({ bookings }: { bookings: Booking[] }): ReactNode {
 export function SearchResults({ text }: { text: string }): ReactNode {
   const searchQuery = useBookingSearch(useDebouncedValue(text, SEARCH_DELAY_MS));
   return (
-    <QueryView query={searchQuery} skeleton={<Skeleton height={220} radius="card" />}>
+    <QueryView query={searchQuery} skeleton={<RowsSkeleton />}>
       {(bookings) => <ResultList bookings={bookings} />}
     </QueryView>
   );

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/common/icon-button';
 import { OfflineBanner } from '@/components/common/offline-banner';
 import { QueryView } from '@/components/common/query-view';
 import { Row } from '@/components/common/row';
+import { RowsSkeleton } from '@/components/common/rows-skeleton';
 import { Screen } from '@/components/common/screen';
 import { SearchField } from '@/components/common/search-field';
 import { Skeleton } from '@/components/common/skeleton';
@@ -80,11 +81,9 @@ function DaySkeleton(): ReactNode {
   return (
     <>
       <Skeleton height={68} radius="card" />
-      <Skeleton height={44} radius="pill" />
+      <Skeleton height={60} radius="card" />
       <Skeleton width={96} height={24} />
-      <Skeleton height={100} radius="card" />
-      <Skeleton height={100} radius="card" />
-      <Skeleton height={100} radius="card" />
+      <RowsSkeleton />
     </>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { isRecordMissing } from '@/api-client/api-error';
 import { useVehicle } from '@/api-client/vehicles';
-import { CalendarSkeleton } from '@/components/changes/editor-skeletons';
+import { CalendarSkeleton } from '@/components/changes/calendar-skeleton';
 import { QueryState } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { Skeleton } from '@/components/common/skeleton';
