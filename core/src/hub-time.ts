@@ -26,6 +26,11 @@ export function toHubTime(instant: number): string {
   return toIsoString(instant + HUB_UTC_OFFSET_MS).slice(11, 16);
 }
 
+/** Returns the milliseconds since midnight at the hub. */
+export function getTimeOfDay(instant: number): number {
+  return (instant + HUB_UTC_OFFSET_MS) % DAY_MS;
+}
+
 export function toInstant(date: string, time = '00:00'): number {
   return Date.parse(`${date}T${time}:00${HUB_UTC_OFFSET}`);
 }

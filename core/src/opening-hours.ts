@@ -1,4 +1,4 @@
-import { toHubDate, toInstant } from './hub-time';
+import { getTimeOfDay, HOUR_MS, MINUTE_MS } from './hub-time';
 
 /** A daily range of hub times (HH:mm), both ends included. */
 export interface OpeningHours {
@@ -17,7 +17,12 @@ export function parseOpeningHours(text: string): OpeningHours {
   return { opensAt: text.slice(0, 5), closesAt: text.slice(-5) };
 }
 
+function parseTimeOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * HOUR_MS + Number(time.slice(3)) * MINUTE_MS;
+}
+
+/** Uses no `Date`, because a calendar calls this for every slot of a month on each tap. */
 export function isWithinHours(instant: number, hours: OpeningHours): boolean {
-  const date = toHubDate(instant);
-  return instant >= toInstant(date, hours.opensAt) && instant <= toInstant(date, hours.closesAt);
+  const timeOfDay = getTimeOfDay(instant);
+  return timeOfDay >= parseTimeOfDay(hours.opensAt) && timeOfDay <= parseTimeOfDay(hours.closesAt);
 }
