@@ -12,25 +12,25 @@ interface SinglePress {
   isPending: boolean;
 }
 
-/** Makes a double tap call `onPress` once. */
+/** Makes a double tap call `onPress` once, even if its promise settles between the two taps. */
 export function useSinglePress(onPress: PressHandler | undefined): SinglePress {
-  const [state, setState] = useState<'idle' | 'debouncing' | 'pending'>('idle');
+  const [isDebouncing, setIsDebouncing] = useState(false);
+  const [isPending, setIsPending] = useState(false);
 
   useEffect(() => {
-    if (state !== 'debouncing') return;
-    const timer = setTimeout(() => setState('idle'), DOUBLE_TAP_INTERVAL_MS);
+    if (!isDebouncing) return;
+    const timer = setTimeout(() => setIsDebouncing(false), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
-  }, [state]);
+  }, [isDebouncing]);
 
   function handlePress(): void {
+    setIsDebouncing(true);
     const result = onPress?.();
     if (result instanceof Promise) {
-      setState('pending');
-      void result.finally(() => setState('idle'));
-    } else {
-      setState('debouncing');
+      setIsPending(true);
+      void result.finally(() => setIsPending(false));
     }
   }
 
-  return { handlePress, isLocked: state !== 'idle', isPending: state === 'pending' };
+  return { handlePress, isLocked: isDebouncing || isPending, isPending };
 }
