@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { createLaunchOptions } from './support/chromium';
@@ -6,6 +8,10 @@ import type { AppOptions, ServerOptions } from './support/fixtures';
 export default defineConfig<AppOptions, ServerOptions>({
   outputDir: '../../.artifacts/browser',
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes on its retry is listed as flaky in the report.
+  retries: process.env.CI ? 1 : 0,
+  // Each worker runs its own server, and four stay within PostgreSQL's default connection limit.
+  workers: Math.min(availableParallelism(), 4),
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
