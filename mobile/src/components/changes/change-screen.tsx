@@ -14,9 +14,9 @@ import { useTranslation } from '@/context/language-context';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useServerNow } from '@/hooks/use-server-now';
 
+import { CalendarSkeleton } from './calendar-skeleton';
 import type { EditorTab } from './change-editor';
 import { ChangeFlow } from './change-flow';
-import { CalendarSkeleton } from './calendar-skeleton';
 
 interface ChangeScreenProps {
   bookingId: string;
