@@ -29,6 +29,12 @@ export function LiveBookingCard({ booking }: { booking: Booking }): ReactNode {
   return (
     // Pay is a sibling of the pressable area, because a button may not contain another.
     <Card padded={false}>
+      {state.phase === 'held' && (
+        <View style={styles.hold}>
+          <HoldCountdown booking={booking} />
+          <PayHoldButton booking={booking} onFinish={openPass} />
+        </View>
+      )}
       <Card padded={false} fill="card" testID="booking-card" onPress={openPass}>
         <VehiclePhoto vehicle={booking.vehicle} size="card" />
         <View style={styles.status}>
@@ -44,16 +50,10 @@ export function LiveBookingCard({ booking }: { booking: Booking }): ReactNode {
           {booking.confirmedAt && <Badge icon="qrcode" label={formatBookingCode(booking.code)} />}
         </Row>
         <TicketPerforation />
-        <View style={styles.section}>
+        <View style={styles.dates}>
           <RideDates booking={booking} />
         </View>
       </Card>
-      {state.phase === 'held' && (
-        <View style={styles.section}>
-          <HoldCountdown booking={booking} />
-          <PayHoldButton booking={booking} onFinish={openPass} />
-        </View>
-      )}
     </Card>
   );
 }
@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
   status: { position: 'absolute', top: spacing.md, left: spacing.md, right: spacing.md },
   heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   titles: { flexGrow: 1, flexBasis: 140 },
-  section: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  hold: { gap: spacing.sm, padding: spacing.md },
+  dates: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -56,8 +56,7 @@ export const bookings = {
   },
   explanation: {
     held: 'Nobody else can book this bike or gear while the timer runs.',
-    confirming:
-      'This usually takes a few seconds. You can close the app: your booking is confirmed as soon as the money arrives.',
+    confirming: 'You can close the app: your booking is confirmed as soon as the money arrives.',
     confirmingOffline:
       'We can’t check without a connection. If the payment went through, your booking is confirmed and the hub can find it by its code, %{code}.',
     pickupMissed: 'If you haven’t collected the bike yet, contact the hub before it is released.',
