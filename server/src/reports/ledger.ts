@@ -26,12 +26,13 @@ export const HUB_TIMESTAMP_SQL = `(ledger.at AT TIME ZONE INTERVAL '${HUB_UTC_OF
 export const LEDGER_SQL = `
   SELECT at, CASE kind WHEN 'advance' THEN 1 ELSE 2 END AS step, kind AS type, method,
     CASE kind WHEN 'advance' THEN amount ELSE -amount END AS amount,
-    "bookingId", id AS "paymentId", "providerOrderId"
+    "bookingId", (SELECT "vehicleId" FROM booking WHERE id = "bookingId"),
+    id AS "paymentId", "providerOrderId"
   FROM payment
   WHERE status IN ('paid', 'refunded') AND at >= $1 AND at < $2
 
   UNION ALL
-  SELECT "pickedUpAt", entry.*, booking.id, NULL, NULL
+  SELECT "pickedUpAt", entry.*, booking.id, "vehicleId", NULL, NULL
   FROM booking,
     LATERAL (SELECT * FROM counter_record WHERE "bookingId" = booking.id OFFSET 0) record,
     LATERAL (VALUES
@@ -41,7 +42,7 @@ export const LEDGER_SQL = `
   WHERE "pickedUpAt" >= $1 AND "pickedUpAt" < $2 AND entry.amount <> 0
 
   UNION ALL
-  SELECT "returnedAt", entry.*, booking.id, NULL, NULL
+  SELECT "returnedAt", entry.*, booking.id, "vehicleId", NULL, NULL
   FROM booking,
     LATERAL (SELECT * FROM counter_record WHERE "bookingId" = booking.id OFFSET 0) record,
     LATERAL (VALUES
@@ -55,7 +56,7 @@ export const LEDGER_SQL = `
   UNION ALL
   SELECT "endedAt", 9,
     CASE "endReason" WHEN 'no_show' THEN 'no_show_kept' ELSE 'cancellation_kept' END,
-    kept.method, kept.amount, booking.id, NULL, NULL
+    kept.method, kept.amount, booking.id, "vehicleId", NULL, NULL
   FROM booking,
     LATERAL (
       SELECT method, amount - (

@@ -53,7 +53,7 @@ export function readMoneyReport(
 ): Promise<MoneyReport> {
   const bounds = getLedgerBounds(range);
   return dataSource.transaction('REPEATABLE READ', async (manager) => {
-    const totals = await loadLedgerTotals(manager, bounds);
+    const { totals, takingsByVehicleId } = await loadLedgerTotals(manager, bounds);
     return {
       total: calculateCashFlow(totals),
       byMethod: summarizeByMethod(totals, calculateCashFlow),
@@ -70,7 +70,7 @@ export function readMoneyReport(
         const totalsOfDate = totals.filter((total) => total.date === date);
         return { date, takings: sumEntries(totalsOfDate, ...TAKINGS_TYPES) };
       }),
-      vehicles: await loadVehicleEarnings(manager, bounds, clock()),
+      vehicles: await loadVehicleEarnings(manager, bounds, clock(), takingsByVehicleId),
     };
   });
 }

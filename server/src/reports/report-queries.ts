@@ -20,18 +20,24 @@ export interface LedgerTotal {
   amount: number;
 }
 
-const LEDGER_TOTALS_SQL = `
-  SELECT ${HUB_TIMESTAMP_SQL}::date AS date, type, method, sum(amount)::float8 AS amount
-  FROM (${LEDGER_SQL}) ledger
-  GROUP BY date, type, method`;
+export interface LedgerTotals {
+  totals: LedgerTotal[];
+  takingsByVehicleId: Map<string, number>;
+}
 
-const VEHICLE_EARNINGS_SQL = `
-  WITH earned AS (
-    SELECT (SELECT "vehicleId" FROM booking WHERE id = "bookingId") AS id, sum(amount) AS amount
-    FROM (${LEDGER_SQL}) ledger
-    WHERE ${buildEnumCheck('type', TAKINGS_TYPES)}
-    GROUP BY 1
-  ), ride AS (
+/** A row has either `vehicleId` or `date`, `type` and `method`. */
+type LedgerTotalRow = LedgerTotal & { vehicleId: string | null; takings: number | null };
+
+// Grouping sets give both totals from one pass over the ledger, which is most of a report's cost.
+const LEDGER_TOTALS_SQL = `
+  SELECT ${HUB_TIMESTAMP_SQL}::date AS date, type, method, "vehicleId",
+    sum(amount)::float8 AS amount,
+    (sum(amount) FILTER (WHERE ${buildEnumCheck('type', TAKINGS_TYPES)}))::float8 AS takings
+  FROM (${LEDGER_SQL}) ledger
+  GROUP BY GROUPING SETS ((date, type, method), ("vehicleId"))`;
+
+const DAYS_ON_ROAD_SQL = `
+  WITH ride AS (
     SELECT id, "vehicleId", "pickedUpAt", "occupiedFrom", "returnedAt"
     FROM booking
     WHERE "pickedUpAt" IS NOT NULL AND ${ON_ROAD_PERIOD_SQL} && tstzrange($1, $2)
@@ -46,11 +52,11 @@ const VEHICLE_EARNINGS_SQL = `
     WHERE greatest("startedAt", $1) < least("endedAt", $2)
     GROUP BY 1
   )
-  SELECT id, model, plate, coalesce(earned.amount, 0)::float8 AS earnings,
+  SELECT id, model, plate,
     coalesce(round(extract(epoch FROM duration)::numeric / 86400, 1), 0)::float8 AS "daysOnRoad"
-  FROM vehicle LEFT JOIN earned USING (id) LEFT JOIN ridden USING (id)
-  WHERE active OR earned.id IS NOT NULL OR ridden.id IS NOT NULL
-  ORDER BY earnings DESC, "daysOnRoad" DESC, model, plate`;
+  FROM vehicle LEFT JOIN ridden USING (id)
+  WHERE active OR id = ANY($4) OR ridden.id IS NOT NULL
+  ORDER BY "daysOnRoad" DESC, model, plate`;
 
 // A ride was out at the end of the period if it covers the period's last microsecond.
 const DEPOSITS_HELD_SQL = `
@@ -66,17 +72,33 @@ const REFUNDS_OWED_SQL = `
   FROM payment
   WHERE kind = 'refund' AND status = 'pending' AND (method = 'online') = $1`;
 
-export function loadLedgerTotals(manager: EntityManager, bounds: Bounds): Promise<LedgerTotal[]> {
-  return manager.query(LEDGER_TOTALS_SQL, bounds);
+export async function loadLedgerTotals(
+  manager: EntityManager,
+  bounds: Bounds,
+): Promise<LedgerTotals> {
+  const rows = await manager.query<LedgerTotalRow[]>(LEDGER_TOTALS_SQL, bounds);
+  const takingsByVehicleId = new Map<string, number>();
+  for (const { vehicleId, takings } of rows) {
+    if (vehicleId !== null && takings !== null) takingsByVehicleId.set(vehicleId, takings);
+  }
+  return { totals: rows.filter(({ vehicleId }) => vehicleId === null), takingsByVehicleId };
 }
 
 /** A ride counts for each vehicle that it used, and until `now` while it is under way. */
-export function loadVehicleEarnings(
+export async function loadVehicleEarnings(
   manager: EntityManager,
   bounds: Bounds,
   now: number,
+  takingsByVehicleId: Map<string, number>,
 ): Promise<VehicleEarnings[]> {
-  return manager.query(VEHICLE_EARNINGS_SQL, [...bounds, new Date(now)]);
+  const vehicles = await manager.query<Omit<VehicleEarnings, 'earnings'>[]>(DAYS_ON_ROAD_SQL, [
+    ...bounds,
+    new Date(now),
+    [...takingsByVehicleId.keys()],
+  ]);
+  return vehicles
+    .map((vehicle) => ({ ...vehicle, earnings: takingsByVehicleId.get(vehicle.id) ?? 0 }))
+    .sort((first, second) => second.earnings - first.earnings);
 }
 
 export async function loadDepositsHeld(
