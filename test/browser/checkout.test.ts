@@ -46,12 +46,13 @@ test('a 401 at Book leads through sign-in back to the same quote', async ({
   page,
   hub,
   openApp,
+  network,
   guard,
 }) => {
   guard.allowHttpStatus(401);
   const renter = await hub.createRenter();
   const flow = await openQuote({ page, hub, openApp }, renter);
-  await renter.api.request('POST /auth/sign-out');
+  await network.runBeforeRequest(/^\/bookings$/, () => renter.api.request('POST /auth/sign-out'));
 
   await flow.bookQuote();
   await signIn(page, renter.user.phone);

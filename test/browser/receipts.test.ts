@@ -32,14 +32,19 @@ test('staff download the final invoice from the booking', async ({ page, hub, op
   expect(await readPdfText(file.content)).toContain('Total paid ₹5,310.00');
 });
 
-test('a download with a revoked token ends the session', async ({ page, hub, openApp, guard }) => {
+test('a download with a revoked token ends the session', async ({
+  page,
+  hub,
+  openApp,
+  network,
+  guard,
+}) => {
   const { renter, booking } = await createFinishedRide(hub);
   await openApp(`/booking/${booking.id}`, { session: renter });
   await expect(page.getByTestId('receipt-list')).toBeVisible();
-  await page.waitForLoadState('networkidle');
 
   guard.allowHttpStatus(401);
-  await renter.api.request('POST /auth/sign-out');
+  await network.runBeforeRequest(/^\/receipts/, () => renter.api.request('POST /auth/sign-out'));
   await page.getByRole('button', { name: 'Final invoice' }).click();
 
   await expect.poll(() => page.evaluate(() => localStorage.getItem('zoji.session'))).toBeNull();

@@ -31,6 +31,14 @@ export function createNetworkControls(context: BrowserContext, guard: PageGuard)
         () => undefined,
       );
     },
+    /** Holds the next matching API request until `action` ends, so it is the first to see the effect. */
+    async runBeforeRequest(pathPattern: RegExp, action: () => Promise<unknown>) {
+      await context.route(
+        (url) => isApiUrl(url) && pathPattern.test(url.pathname),
+        (route) => action().then(() => route.fallback()),
+        { times: 1 },
+      );
+    },
     /** Answers 503 to API requests whose path matches, which puts a screen in its error state. */
     async failApi(pathPattern: RegExp) {
       guard.allowHttpStatus(503);
