@@ -21,7 +21,6 @@ function parseTimeOfDay(time: string): number {
   return Number(time.slice(0, 2)) * HOUR_MS + Number(time.slice(3)) * MINUTE_MS;
 }
 
-/** Uses no `Date`, because a calendar calls this for every slot of a month on each tap. */
 export function isWithinHours(instant: number, hours: OpeningHours): boolean {
   const timeOfDay = getTimeOfDay(instant);
   return timeOfDay >= parseTimeOfDay(hours.opensAt) && timeOfDay <= parseTimeOfDay(hours.closesAt);

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { toHubTime, toInstant } from './hub-time';
-import { listPickupSlots, listReturnSlots } from './time-slots';
+import { hasPickupSlot, listPickupSlots, listReturnSlots } from './time-slots';
 
 const unavailable = [
   { start: toInstant('2027-06-09', '09:00'), end: toInstant('2027-06-13', '10:00') },
@@ -21,6 +21,15 @@ test('a pickup with no time left for a ride is not offered', () => {
     '08:00',
     '08:30',
   ]);
+});
+
+test.each([
+  ['2027-05-31', false],
+  ['2027-06-01', true],
+  ['2027-06-10', false],
+  ['2027-06-13', true],
+])('hasPickupSlot on %s is %s', (date, expected) => {
+  expect(hasPickupSlot(date, { unavailable, now })).toBe(expected);
 });
 
 test('returns stop where unavailable time starts', () => {

@@ -24,19 +24,26 @@ function listHubSlots(date: string): number[] {
   return slots;
 }
 
-/** Lists the valid pickups on `date` for which at least one return is available. */
-export function listPickupSlots(
+function* iteratePickupSlots(
   date: string,
   { unavailable, now, leadMs }: SlotConstraints,
-): number[] {
+): Generator<number> {
   const slots = listHubSlots(date);
-  const nextOpening = toInstant(addHubDays(date, 1), HUB_HOURS.opensAt);
-  return slots.filter((slot, index) => {
-    const shortestRide = { start: slot, end: slots[index + 1] ?? nextOpening };
-    return (
-      findPickupError(slot, now, leadMs) === null && isRideAvailable(shortestRide, unavailable)
-    );
-  });
+  for (const [index, start] of slots.entries()) {
+    const end = slots[index + 1] ?? toInstant(addHubDays(date, 1), HUB_HOURS.opensAt);
+    const isValid = findPickupError(start, now, leadMs) === null;
+    if (isValid && isRideAvailable({ start, end }, unavailable)) yield start;
+  }
+}
+
+/** Lists the valid pickups on `date` for which at least one return is available. */
+export function listPickupSlots(date: string, constraints: SlotConstraints): number[] {
+  return [...iteratePickupSlots(date, constraints)];
+}
+
+/** Stops at the first valid pickup, because a calendar calls it for every day on each tap. */
+export function hasPickupSlot(date: string, constraints: SlotConstraints): boolean {
+  return !iteratePickupSlots(date, constraints).next().done;
 }
 
 /** Lists the valid returns on `date` for a ride that starts at `pickupAt`. */

@@ -1,4 +1,5 @@
 import {
+  hasPickupSlot,
   listPickupSlots,
   listReturnSlots,
   toHubDate,
@@ -61,14 +62,12 @@ export function useRideSelection({
     listReturnSlots(date, start, constraints.unavailable).filter((slot) => slot >= minReturnAt);
   const findRideTo = (date: string): Period | undefined =>
     isChoosingReturn ? findRide(pickupAt, date, listSelectableReturns(date, pickupAt)) : undefined;
-  const findPickupOn = (date: string): number | undefined =>
-    isPickupFixed ? undefined : findPickup(date, constraints, preferredTime);
 
   function selectDay(date: string): void {
     const completedRide = findRideTo(date);
     if (completedRide) return onChange(completedRide);
 
-    const nextPickupAt = findPickupOn(date);
+    const nextPickupAt = isPickupFixed ? undefined : findPickup(date, constraints, preferredTime);
     if (nextPickupAt === undefined) return;
     const restartReason = isChoosingReturn ? getRestartReason(pickupAt, date) : undefined;
     setPending({ pickupAt: nextPickupAt, restartReason });
@@ -94,7 +93,8 @@ export function useRideSelection({
     restartReason: pending?.restartReason,
     pickupSlots: listSelectablePickups(),
     returnSlots: ride ? listSelectableReturns(toHubDate(ride.end), ride.start) : [],
-    isDayEnabled: (date) => (findPickupOn(date) ?? findRideTo(date)) !== undefined,
+    isDayEnabled: (date) =>
+      (!isPickupFixed && hasPickupSlot(date, constraints)) || findRideTo(date) !== undefined,
     selectDay,
     selectPickupSlot,
     selectReturnSlot: (slot) => onChange(ride && { start: ride.start, end: slot }),

@@ -1,9 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { GEAR_GROUPS, type GearGroup } from '@zoji/core';
 import type { AvailableGearItem } from '@zoji/core/contract';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 
 import { EmptyState } from '@/components/common/empty-state';
 import { SectionTitle } from '@/components/common/section-title';
@@ -12,17 +11,22 @@ import { radius, spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useTheme } from '@/context/theme-context';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
+import { setDraftGear, useDraft } from '@/services/draft-store';
 
-import type { GearPickerProps } from './gear-picker';
 import { GearRow } from './gear-row';
 import { getQuantity, replaceQuantity } from './gear-selection';
 
 /** Rows are cheap, and this keeps a typical catalogue rendered for screen readers. */
 const DRAW_DISTANCE = 1000;
 
-type GearListEntry =
-  | { kind: 'group'; group: GearGroup }
-  | { kind: 'item'; item: AvailableGearItem; isFirst: boolean; isLast: boolean };
+interface ItemEntry {
+  kind: 'item';
+  item: AvailableGearItem;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+type GearListEntry = ItemEntry | { kind: 'group'; group: GearGroup };
 
 function buildEntries(items: readonly AvailableGearItem[]): GearListEntry[] {
   return GEAR_GROUPS.flatMap((group): GearListEntry[] => {
@@ -38,59 +42,64 @@ function buildEntries(items: readonly AvailableGearItem[]): GearListEntry[] {
   });
 }
 
-interface GearListProps extends GearPickerProps {
+function setDraftQuantity(gearItemId: string, qty: number): void {
+  setDraftGear(replaceQuantity(useDraft.getState().trip?.gear ?? [], gearItemId, qty));
+}
+
+interface RowOptions {
+  days: number;
   isStockChecked: boolean;
+}
+
+/** Subscribes to its own quantity, so that a stepper tap renders one cell. */
+function GearCell({ entry, ...rowOptions }: RowOptions & { entry: ItemEntry }): ReactNode {
+  const { item, isFirst, isLast } = entry;
+  const { colors } = useTheme();
+  const qty = useDraft(({ trip }) => getQuantity(trip?.gear ?? [], item.id));
+  const background = { backgroundColor: colors.card };
+
+  return (
+    <View style={[styles.cell, background, isFirst && styles.first, isLast && styles.last]}>
+      <SurfaceContext value="card">
+        <GearRow item={item} qty={qty} onChange={setDraftQuantity} {...rowOptions} />
+      </SurfaceContext>
+    </View>
+  );
+}
+
+interface GearListProps extends RowOptions {
+  items: readonly AvailableGearItem[];
   header: ReactNode;
   onRefresh: () => Promise<unknown>;
 }
 
+/** Edits the gear of the draft trip. */
 export function GearList({
   items,
-  value,
-  onChange,
   days,
   isStockChecked,
   header,
   onRefresh,
 }: GearListProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const refreshControl = useRefreshControl(onRefresh);
   const entries = useMemo(() => buildEntries(items), [items]);
-  const setQuantity = useLatestCallback((gearItemId: string, qty: number) =>
-    onChange(replaceQuantity(value, gearItemId, qty)),
-  );
-
-  function renderEntry(entry: GearListEntry): ReactElement {
-    if (entry.kind === 'group') {
-      return (
+  const renderEntry = useCallback(
+    ({ item: entry }: { item: GearListEntry }): ReactElement =>
+      entry.kind === 'group' ? (
         <View style={styles.group}>
           <SectionTitle title={t(`common.gearGroup.${entry.group}`)} />
         </View>
-      );
-    }
-
-    const { item, isFirst, isLast } = entry;
-    const background = { backgroundColor: colors.card };
-    return (
-      <View style={[styles.cell, background, isFirst && styles.first, isLast && styles.last]}>
-        <SurfaceContext value="card">
-          <GearRow
-            item={item}
-            qty={getQuantity(value, item.id)}
-            days={days}
-            isStockChecked={isStockChecked}
-            onChange={setQuantity}
-          />
-        </SurfaceContext>
-      </View>
-    );
-  }
+      ) : (
+        <GearCell entry={entry} days={days} isStockChecked={isStockChecked} />
+      ),
+    [t, days, isStockChecked],
+  );
 
   return (
     <FlashList
       data={entries}
-      renderItem={({ item }) => renderEntry(item)}
+      renderItem={renderEntry}
       keyExtractor={(entry) => (entry.kind === 'group' ? entry.group : entry.item.id)}
       getItemType={(entry) => entry.kind}
       drawDistance={DRAW_DISTANCE}

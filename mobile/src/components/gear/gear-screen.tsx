@@ -15,7 +15,6 @@ import { sizes } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useFormat } from '@/hooks/use-format';
 import { useIsOffline } from '@/hooks/use-is-offline';
-import { setDraftGear } from '@/services/draft-store';
 
 import { GearFooter } from './gear-footer';
 import { GearList } from './gear-list';
@@ -63,8 +62,6 @@ function GearStep(draft: LoadedDraft): ReactNode {
     >
       <GearList
         items={gearItems}
-        value={trip.gear}
-        onChange={setDraftGear}
         days={countRentalDays(getRidePeriod(trip))}
         isStockChecked={stockQuery.data !== undefined}
         onRefresh={refetchStock}
