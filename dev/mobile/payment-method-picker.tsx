@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Icon } from '@/components/common/icon';
 import { Row } from '@/components/common/row';
@@ -11,6 +11,7 @@ import { useTheme } from '@/context/theme-context';
 
 import { useMessages } from './messages';
 
+const MIN_TILE_WIDTH = 120;
 const METHODS = [
   { method: 'upi', icon: 'cellphone-check' },
   { method: 'card', icon: 'credit-card-outline' },
@@ -23,6 +24,7 @@ export function PaymentMethodPicker(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const messages = useMessages();
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const [selectedMethod, setSelectedMethod] = useState<string>('upi');
 
   return (
@@ -38,7 +40,7 @@ export function PaymentMethodPicker(): ReactNode {
             role="radio"
             aria-checked={isSelected}
             onPress={() => setSelectedMethod(method)}
-            style={[styles.tile, appearance]}
+            style={[styles.tile, appearance, { minWidth }]}
           >
             <Row justify="space-between" style={styles.icons}>
               <Icon name={icon} />

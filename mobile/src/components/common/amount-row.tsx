@@ -1,11 +1,11 @@
 import { formatRupees } from '@zoji/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 
 import { Row } from './row';
 import { Text } from './text';
+import { WrapItem } from './wrap-item';
 
 interface AmountRowProps {
   label: string;
@@ -29,8 +29,8 @@ export function AmountRow({
   const variant = emphasis ? 'subheading' : 'body';
 
   return (
-    <Row accessible align="flex-start" gap="md" testID={testID}>
-      <View style={styles.texts}>
+    <Row accessible wrap align="flex-start" justify="flex-end" gap="md" testID={testID}>
+      <WrapItem minWidth={80}>
         <Text variant={variant} color={emphasis ? 'text' : 'textSoft'}>
           {label}
         </Text>
@@ -39,14 +39,10 @@ export function AmountRow({
             {caption}
           </Text>
         ) : null}
-      </View>
+      </WrapItem>
       <Text variant={variant} weight={emphasis ? 'semibold' : 'medium'} color={color}>
         {formatRupees(amount)}
       </Text>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  texts: { flex: 1 },
-});

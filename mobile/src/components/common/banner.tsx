@@ -10,6 +10,7 @@ import { Icon, TONE_ICONS, type IconName } from './icon';
 import { Row } from './row';
 import { SurfaceContext, useFillName } from './surface';
 import { Text } from './text';
+import { WrapItem } from './wrap-item';
 
 interface BannerProps {
   message: string;
@@ -45,13 +46,17 @@ export function Banner({
     >
       <SurfaceContext value={surface}>
         <Row wrap gap="md" justify="flex-end">
-          <Icon name={icon ?? TONE_ICONS[tone]} color={tones[tone].foreground} />
-          <View style={styles.texts}>
-            {title ? <Text weight="medium">{title}</Text> : null}
-            <Text variant="label" color={title ? 'textSoft' : 'text'}>
-              {message}
-            </Text>
-          </View>
+          <WrapItem minWidth={184}>
+            <Row gap="md">
+              <Icon name={icon ?? TONE_ICONS[tone]} color={tones[tone].foreground} />
+              <View style={styles.texts}>
+                {title ? <Text weight="medium">{title}</Text> : null}
+                <Text variant="label" color={title ? 'textSoft' : 'text'}>
+                  {message}
+                </Text>
+              </View>
+            </Row>
+          </WrapItem>
           {trailing}
         </Row>
         {children}
@@ -67,6 +72,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radius.lg,
   },
-  // With less room than this basis, the trailing control moves to its own line.
-  texts: { flexGrow: 1, flexBasis: 150 },
+  texts: { flex: 1 },
 });

@@ -8,6 +8,9 @@ import { Row } from './row';
 import { StepProgress, type StepProgressProps } from './step-progress';
 import { Text } from './text';
 
+/** The header does not scroll, so larger text would leave little room for the content. */
+const MAX_HEADER_FONT_SCALE = 1.4;
+
 interface StackHeaderProps extends Omit<BackButtonProps, 'filled'> {
   title?: string;
   subtitle?: string;
@@ -28,12 +31,22 @@ export function StackHeader({
         <BackButton {...backButtonProps} />
         <View style={styles.titles}>
           {title ? (
-            <Text variant="heading" role="heading" numberOfLines={2}>
+            <Text
+              variant="heading"
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {title}
             </Text>
           ) : null}
           {subtitle ? (
-            <Text variant="caption" color="textSoft" numberOfLines={2}>
+            <Text
+              variant="caption"
+              color="textSoft"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/common/icon';
 import { IconTile } from '@/components/common/icon-tile';
 import { ListRow } from '@/components/common/list-row';
 import { Row } from '@/components/common/row';
+import { WrapItem } from '@/components/common/wrap-item';
 import type { ColorName } from '@/constants/colors';
 import type { PressHandler } from '@/hooks/use-single-press';
 
@@ -26,14 +26,10 @@ export function TaskRow({
 }: TaskRowProps): ReactNode {
   return (
     <Row wrap justify="flex-end" testID="task">
-      <View style={styles.description}>
+      <WrapItem minWidth={200}>
         <ListRow leading={<IconTile icon={icon} color={color} />} trailing={false} {...rowProps} />
-      </View>
+      </WrapItem>
       {children}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  description: { flexGrow: 1, flexBasis: 200 },
-});

@@ -1,7 +1,7 @@
 import { calculateLineTotal, formatRupees } from '@zoji/core';
 import type { AvailableGearItem } from '@zoji/core/contract';
 import { memo, useContext, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { GearIcon } from '@/components/art/gear-icon';
 import { IconTile } from '@/components/common/icon-tile';
@@ -9,14 +9,13 @@ import { Row } from '@/components/common/row';
 import { Stepper } from '@/components/common/stepper';
 import { SurfaceContext } from '@/components/common/surface';
 import { Text } from '@/components/common/text';
+import { WrapItem } from '@/components/common/wrap-item';
 import { radius, spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
 import { useTheme } from '@/context/theme-context';
 import { useIsCompact } from '@/hooks/use-is-compact';
 
 const LOW_STOCK_THRESHOLD = 3;
-/** With less room than this, times the font scale, the stepper moves to its own line. */
-const MIN_TEXT_WIDTH = 72;
 
 interface GearRowProps {
   item: AvailableGearItem;
@@ -36,7 +35,6 @@ export const GearRow = memo(function GearRow({
 }: GearRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
   const parentSurface = useContext(SurfaceContext);
   const { available, dayRate } = item;
   const isSelected = qty > 0;
@@ -58,7 +56,7 @@ export const GearRow = memo(function GearRow({
         {!isIconHidden && (
           <IconTile icon={<GearIcon icon={item.icon} size={28} color={colors[nameColor]} />} />
         )}
-        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <WrapItem minWidth={72}>
           <Text weight="medium" color={nameColor}>
             {item.name}
           </Text>
@@ -72,7 +70,7 @@ export const GearRow = memo(function GearRow({
               {isUnavailable ? t('gear.unavailable') : t('gear.remaining', { count: available })}
             </Text>
           )}
-        </View>
+        </WrapItem>
         <Stepper
           collapsible
           label={item.name}
@@ -87,5 +85,4 @@ export const GearRow = memo(function GearRow({
 
 const styles = StyleSheet.create({
   row: { padding: spacing.sm, borderRadius: radius.lg },
-  texts: { flexGrow: 1 },
 });

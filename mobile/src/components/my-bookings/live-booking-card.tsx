@@ -10,6 +10,7 @@ import { Badge } from '@/components/common/badge';
 import { Card } from '@/components/common/card';
 import { Row } from '@/components/common/row';
 import { Text } from '@/components/common/text';
+import { WrapItem } from '@/components/common/wrap-item';
 import { HoldCountdown } from '@/components/payment/hold-countdown';
 import { PayHoldButton } from '@/components/payment/pay-hold-button';
 import { VehiclePhoto } from '@/components/vehicle/vehicle-photo';
@@ -41,12 +42,12 @@ export function LiveBookingCard({ booking }: { booking: Booking }): ReactNode {
           <BookingStatusBadge booking={booking} />
         </View>
         <Row wrap justify="space-between" style={styles.heading}>
-          <View style={styles.titles}>
+          <WrapItem minWidth={140}>
             <Text variant="subheading">{booking.vehicle.model}</Text>
             <Text variant="label" color="textSoft">
               {formatBookingTiming(state, t, formatters)}
             </Text>
-          </View>
+          </WrapItem>
           {booking.confirmedAt && <Badge icon="qrcode" label={formatBookingCode(booking.code)} />}
         </Row>
         <TicketPerforation />
@@ -61,7 +62,6 @@ export function LiveBookingCard({ booking }: { booking: Booking }): ReactNode {
 const styles = StyleSheet.create({
   status: { position: 'absolute', top: spacing.md, left: spacing.md, right: spacing.md },
   heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-  titles: { flexGrow: 1, flexBasis: 140 },
   hold: { gap: spacing.sm, padding: spacing.md },
   dates: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -4,8 +4,11 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common/text';
+import { WrapItem } from '@/components/common/wrap-item';
 import { spacing } from '@/constants/spacing';
 import { useTranslation } from '@/context/language-context';
+
+const MIN_TEXT_WIDTH = 140;
 
 interface VehicleHeadingProps {
   vehicle: Vehicle;
@@ -22,14 +25,15 @@ export const VehicleHeading = memo(function VehicleHeading({
   return (
     <View>
       <View style={styles.line}>
-        <Text
-          variant={isScreenTitle ? 'title' : 'subheading'}
-          weight="semibold"
-          role={isScreenTitle ? 'heading' : undefined}
-          style={styles.text}
-        >
-          {vehicle.model}
-        </Text>
+        <WrapItem minWidth={MIN_TEXT_WIDTH}>
+          <Text
+            variant={isScreenTitle ? 'title' : 'subheading'}
+            weight="semibold"
+            role={isScreenTitle ? 'heading' : undefined}
+          >
+            {vehicle.model}
+          </Text>
+        </WrapItem>
         <Text variant="subheading" weight="semibold">
           {formatRupees(vehicle.dayRate)}
           <Text variant="caption" color="textSoft">
@@ -39,10 +43,12 @@ export const VehicleHeading = memo(function VehicleHeading({
         </Text>
       </View>
       <View style={styles.line}>
-        <Text variant="caption" color="textSoft" style={styles.text}>
-          {t(`common.vehicleType.${vehicle.type}`)} ·{' '}
-          {t(`common.licence.${vehicle.licenceCategory}`)}
-        </Text>
+        <WrapItem minWidth={MIN_TEXT_WIDTH}>
+          <Text variant="caption" color="textSoft">
+            {t(`common.vehicleType.${vehicle.type}`)} ·{' '}
+            {t(`common.licence.${vehicle.licenceCategory}`)}
+          </Text>
+        </WrapItem>
         <Text variant="caption" color="textSoft">
           {formatRupees(vehicle.weekRate)} {t('common.perWeek')}
         </Text>
@@ -53,5 +59,4 @@ export const VehicleHeading = memo(function VehicleHeading({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  text: { flexGrow: 1, flexBasis: 140 },
 });
