@@ -67,7 +67,7 @@ function spawnExpo(port: number, apiUrl: string, lanAddress: string | undefined)
 
 function printInstructions(appPort: number, apiUrl: string, lanAddress: string | undefined): void {
   const phoneInstruction = lanAddress
-    ? `connect a development build to http://${lanAddress}:${appPort}`
+    ? `http://${lanAddress}:${appPort}, in its browser or a development build`
     : 'restart with `npm run dev -- --lan`';
   const logins = TEST_LOGINS.map(({ role, phone }) => `  ${role.padEnd(8)} ${phone}`);
   console.log(`

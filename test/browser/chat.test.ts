@@ -197,3 +197,16 @@ test('a guest reads the answers after an offline restart', async ({ page, openAp
   await page.getByRole('button', { name: /What if I cancel/ }).click();
   await expect(page.getByText(/^Cancel 48 hours or more before pickup/)).toBeVisible();
 });
+
+test('a message is sent without randomUUID, which a plain HTTP origin lacks', async ({
+  page,
+  openApp,
+  chat,
+}) => {
+  await page.addInitScript(() => Reflect.deleteProperty(Crypto.prototype, 'randomUUID'));
+  await openApp('/support-chat', { session: chat.renter });
+
+  await submitMessage(page, 'Do you rent helmets?');
+
+  await expect(getChatText(page, '12:00 · Sent')).toBeVisible();
+});

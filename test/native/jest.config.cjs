@@ -20,7 +20,11 @@ function createProject({ watchPlugins, ...preset }) {
       ...preset.transform,
       [SOURCE_PATTERN]: [transformer, { caller, configFile: BABEL_CONFIG, plugins: BABEL_PLUGINS }],
     },
-    transformIgnorePatterns: [...preset.transformIgnorePatterns, PRECOMPILED_PATTERN],
+    transformIgnorePatterns: [
+      // uuid ships only ES modules, so it joins the packages that the preset transforms.
+      ...preset.transformIgnorePatterns.map((pattern) => pattern.replace('|expo|', '|expo|uuid|')),
+      PRECOMPILED_PATTERN,
+    ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^@/(.*)$': '<rootDir>/mobile/src/$1',

@@ -62,7 +62,7 @@ jest.mock('expo-secure-store', () => ({
   }),
 }));
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+jest.mock('expo-crypto', () => ({ getRandomValues: (array) => crypto.getRandomValues(array) }));
 
 // Host components keep their props, so a test can fire `onMessage` or `onBarcodeScanned` on them.
 jest.mock('react-native-webview', () => ({

@@ -1,8 +1,9 @@
 import { toIsoString } from '@zoji/core';
 import type { AttachedBooking } from '@zoji/core/contract';
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, type FlatList } from 'react-native';
+import { v4 as createUuid } from 'uuid';
 
 import type { Chat } from '@/api-client/support-keys';
 import { useSendMessage } from '@/api-client/support-messages';
@@ -17,6 +18,11 @@ import { ChatSkeleton } from './chat-skeleton';
 import { Composer } from './composer';
 import { MessageList } from './message-list';
 import { useChat, type ChatMessage } from './use-chat';
+
+/** Browsers withhold `randomUUID` from plain HTTP origins, such as a development server's. */
+function createMessageId(): string {
+  return createUuid({ random: getRandomValues(new Uint8Array(16)) });
+}
 
 interface ChatScreenProps {
   chat: Chat;
@@ -41,7 +47,7 @@ export function ChatScreen({
   const hasMessages = messages.length > 0;
 
   function sendNewMessage(text: string, booking: AttachedBooking | null): void {
-    sendMessage({ id: randomUUID(), text, booking, createdAt: toIsoString(getServerNow()) });
+    sendMessage({ id: createMessageId(), text, booking, createdAt: toIsoString(getServerNow()) });
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
